@@ -1,0 +1,12 @@
+import { setUpTests } from 'react-native-reanimated';
+
+// Each mock is the one that its library ships for Jest.
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+
+setUpTests();
