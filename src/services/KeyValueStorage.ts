@@ -1,0 +1,8 @@
+/** Synchronous local storage. Each write is atomic; there are no multi-key transactions. */
+export interface KeyValueStorage {
+  getString(key: string): string | undefined;
+  getAllKeys(): readonly string[];
+  /** Throws if the write fails. */
+  setString(key: string, value: string): void;
+  removeKey(key: string): void;
+}
