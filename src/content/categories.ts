@@ -1,0 +1,18 @@
+import type { Category } from '../domain/levels/level';
+
+const categoryDefinitions: readonly Omit<Category, 'nameKey' | 'order'>[] = [
+  { id: 'alphabet', iconAsset: 'glyphs:ABC', isFreePartial: true },
+  { id: 'numbers', iconAsset: 'glyphs:123', isFreePartial: false },
+  { id: 'colors', iconAsset: 'rainbow', isFreePartial: false },
+  { id: 'animals', iconAsset: 'lion', isFreePartial: false },
+  { id: 'outdoors', iconAsset: 'deciduous-tree', isFreePartial: false },
+  { id: 'hospital', iconAsset: 'ambulance', isFreePartial: false },
+  { id: 'school', iconAsset: 'backpack', isFreePartial: false },
+];
+
+/** In display order. An `iconAsset` is a picture name, or `glyphs:` and the characters to draw. */
+export const categories: readonly Category[] = categoryDefinitions.map((definition, order) => ({
+  ...definition,
+  nameKey: definition.id,
+  order,
+}));
