@@ -26,6 +26,23 @@ export const colors = {
   error: '#C92F3E',
   faintGuide: '#E7E3F6',
   ink: accents.violet.fill,
+  /** The bottom edge of a white button. */
+  surfaceEdge: '#D9D3EE',
+  translucentSurface: 'rgba(255, 255, 255, 0.7)',
+  padlock: '#FFD052',
+} as const;
+
+/** For a child button with text: white reaches 4.5:1 on this fill, and on no fill of `accents`. */
+export const textButtonAccent: Accent = {
+  ...accents.violet,
+  fill: colors.adultPrimary,
+  border: '#4A2DBD',
+};
+
+export const shadows = {
+  button: '0 8px 14px rgba(43, 35, 80, 0.14)',
+  card: '0 8px 0 rgba(43, 35, 80, 0.1)',
+  badge: '0 2px 4px rgba(43, 35, 80, 0.18)',
 } as const;
 
 export const fontFamilies = {

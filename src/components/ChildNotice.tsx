@@ -1,0 +1,90 @@
+import type { Icon } from 'phosphor-react-native';
+import type { ComponentProps, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ChildButton } from './ChildButton';
+import { ChildCard } from './ChildCard';
+import { ChildText } from './ChildText';
+import { Entrance } from './Entrance';
+import { IconBadge } from './IconBadge';
+import { Mascot } from './mascot/Mascot';
+import { Picture } from './Picture';
+import { accents, controlSizes, radii, spacing, textButtonAccent } from './theme';
+import { useSafeAreaSize } from './useSafeAreaSize';
+
+const phoneSizes = {
+  maxWidth: 400,
+  maxDisc: 220,
+  font: 25,
+  mascot: 140,
+  button: controlSizes.childMain,
+};
+const tabletSizes = { maxWidth: 600, maxDisc: 340, font: 34, mascot: 230, button: 124 };
+
+interface ChildNoticeProps {
+  readonly pictureName: string;
+  readonly badge?: { readonly icon: Icon; readonly backgroundColor: string };
+  readonly message: string;
+  readonly isSpeaking: boolean;
+  readonly button?: Omit<ComponentProps<typeof ChildButton>, 'accent' | 'size' | 'width'>;
+}
+
+/** Fills a `ChildScreen` with a picture and a message, above the mascot and at most one button. */
+export function ChildNotice({
+  pictureName,
+  badge,
+  message,
+  isSpeaking,
+  button,
+}: ChildNoticeProps): ReactElement {
+  const { height, isTablet } = useSafeAreaSize();
+  const sizes = isTablet ? tabletSizes : phoneSizes;
+  const discSize = Math.min(sizes.maxDisc, height * 0.32);
+  return (
+    <View style={[styles.notice, { maxWidth: sizes.maxWidth }]}>
+      <Entrance style={styles.cardArea}>
+        <ChildCard style={styles.card}>
+          <View style={[styles.disc, { width: discSize, height: discSize }]}>
+            <Picture name={pictureName} size={discSize * 0.72} />
+            {badge && <IconBadge {...badge} size={discSize * 0.27} style={styles.badge} />}
+          </View>
+          <ChildText role="alert" fontSize={sizes.font} style={styles.message}>
+            {message}
+          </ChildText>
+        </ChildCard>
+      </Entrance>
+      <View style={styles.footer}>
+        <Mascot pose="encouraging" isSpeaking={isSpeaking} size={sizes.mascot} />
+        {button && (
+          <ChildButton
+            {...button}
+            accent={textButtonAccent}
+            size={sizes.button}
+            width={sizes.button * 1.9}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { flex: 1, width: '100%', alignSelf: 'center', paddingHorizontal: spacing.lg },
+  cardArea: { flexGrow: 3, justifyContent: 'center' },
+  card: { gap: spacing.xl, paddingVertical: spacing.xxl, paddingHorizontal: spacing.xl },
+  disc: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: accents.blue.background,
+  },
+  badge: { right: '12%', bottom: '16%' },
+  message: { textAlign: 'center' },
+  footer: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-evenly',
+    paddingBottom: spacing.lg,
+  },
+});

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import Svg, { Path } from 'react-native-svg';
+
+import { getInkBounds } from '../domain/ink/getInkBounds';
+import type { Stroke } from '../domain/ink/stroke';
+import { colors } from './theme';
+
+/** In glyph units. */
+const STROKE_WIDTH = 9;
+
+interface InkDrawingProps {
+  readonly strokes: readonly Stroke[];
+  readonly width: number;
+  readonly height: number;
+}
+
+/** Draws a child's strokes, scaled to fit and centered in `width` by `height`. */
+export function InkDrawing({ strokes, width, height }: InkDrawingProps): ReactElement {
+  const bounds = getInkBounds(strokes);
+  const viewBox = [
+    bounds.minX - STROKE_WIDTH,
+    bounds.minY - STROKE_WIDTH,
+    bounds.width + 2 * STROKE_WIDTH,
+    bounds.height + 2 * STROKE_WIDTH,
+  ].join(' ');
+  return (
+    <Svg width={width} height={height} viewBox={viewBox}>
+      <Path
+        d={strokes.map(formatStrokePath).join('')}
+        fill="none"
+        stroke={colors.ink}
+        strokeWidth={STROKE_WIDTH}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+    </Svg>
+  );
+}
+
+/** The first point is also a segment of zero length, so a stroke of one point draws a dot. */
+function formatStrokePath(stroke: Stroke): string {
+  return stroke.map(({ x, y }, index) => (index === 0 ? `M${x} ${y}l0 0` : `L${x} ${y}`)).join('');
+}

@@ -1,0 +1,56 @@
+import { ArrowClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowClockwise';
+import { ExclamationMarkIcon } from 'phosphor-react-native/src/icons/ExclamationMark';
+import { WifiSlashIcon } from 'phosphor-react-native/src/icons/WifiSlash';
+import type { ReactElement } from 'react';
+
+import { childStrings } from '../../content/strings/childStrings';
+import { ChildNotice } from '../ChildNotice';
+import { accents } from '../theme';
+import { DownloadProgress } from './DownloadProgress';
+
+const badges = {
+  offline: { icon: WifiSlashIcon, backgroundColor: accents.coral.fill },
+  failed: { icon: ExclamationMarkIcon, backgroundColor: accents.amber.border },
+};
+
+interface ModelDownloadViewProps {
+  readonly state: 'downloading' | 'offline' | 'failed';
+  /** From 0 to 1, or null when the size of the download is unknown. */
+  readonly progress: number | null;
+  /** Shown under the ring while downloading. */
+  readonly title?: string;
+  readonly offlineMessage: string;
+  readonly isSpeaking: boolean;
+  readonly isRetryPointedAt: boolean;
+  readonly onRetry: () => void;
+}
+
+/** Fills a `ChildScreen` with the state of the handwriting model's download. */
+export function ModelDownloadView({
+  state,
+  progress,
+  title,
+  offlineMessage,
+  isSpeaking,
+  isRetryPointedAt,
+  onRetry,
+}: ModelDownloadViewProps): ReactElement {
+  if (state === 'downloading') {
+    return <DownloadProgress title={title} progress={progress} isSpeaking={isSpeaking} />;
+  }
+  return (
+    <ChildNotice
+      pictureName="cloud"
+      badge={badges[state]}
+      message={state === 'offline' ? offlineMessage : childStrings.download.failed}
+      isSpeaking={isSpeaking}
+      button={{
+        icon: ArrowClockwiseIcon,
+        text: childStrings.download.retry,
+        accessibilityLabel: childStrings.download.retry,
+        isPointedAt: isRetryPointedAt,
+        onPress: onRetry,
+      }}
+    />
+  );
+}
