@@ -2,8 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Scenery } from './scenery/Scenery';
-import type { SceneryName } from './scenery/sceneries';
+import { Ground } from './scenery/Ground';
+import { sceneries, type SceneryName } from './scenery/sceneries';
+import { Sky } from './scenery/Sky';
 
 const DEFAULT_GROUND_HEIGHT_RATIO = 0.2;
 
@@ -11,18 +12,28 @@ interface ChildScreenProps {
   readonly scenery: SceneryName;
   /** The distance from the bottom of the safe area up to the horizon, in dp. */
   readonly groundHeight?: number;
+  /** Draws the ground over `children`, so that a list scrolls out from behind the hills. */
+  readonly isGroundInFront?: boolean;
   readonly children: ReactNode;
 }
 
 /** Draws the scenery edge to edge and lays `children` out inside the safe area. */
-export function ChildScreen({ scenery, groundHeight, children }: ChildScreenProps): ReactElement {
-  const { width, height } = useWindowDimensions();
+export function ChildScreen({
+  scenery,
+  groundHeight,
+  isGroundInFront = false,
+  children,
+}: ChildScreenProps): ReactElement {
+  const { height } = useWindowDimensions();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const horizonY = height - bottom - (groundHeight ?? height * DEFAULT_GROUND_HEIGHT_RATIO);
+  const ground = <Ground scenery={sceneries[scenery]} horizonY={horizonY} />;
   return (
     <View style={styles.screen}>
-      <Scenery name={scenery} width={width} height={height} horizonY={horizonY} />
+      <Sky scenery={sceneries[scenery]} horizonY={horizonY} />
+      {!isGroundInFront && ground}
       <View style={[styles.safeArea, { top, right, bottom, left }]}>{children}</View>
+      {isGroundInFront && ground}
     </View>
   );
 }

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
+import { colors } from './theme';
 import { getInkBounds } from '../domain/ink/getInkBounds';
 import type { Stroke } from '../domain/ink/stroke';
-import { colors } from './theme';
 
 /** In glyph units. */
 const STROKE_WIDTH = 9;

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { glyphCharacters } from '../domain/ink/glyphTable';
 import { ChildText } from './ChildText';
 import { GlyphText } from './GlyphText';
 import { type Accent, colors } from './theme';
+import { glyphCharacters } from '../domain/ink/glyphTable';
 
 interface LetterTileProps {
   /** A word or a list name. A list name can start with a character that has no glyph. */

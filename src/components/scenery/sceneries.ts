@@ -1,14 +1,25 @@
+import { balloonsScenery } from './definitions/balloonsScenery';
+import { blocksScenery } from './definitions/blocksScenery';
+import { clinicScenery } from './definitions/clinicScenery';
+import { dayScenery } from './definitions/dayScenery';
+import { duskScenery } from './definitions/duskScenery';
+import { farmScenery } from './definitions/farmScenery';
+import { houseScenery } from './definitions/houseScenery';
+import { parkScenery } from './definitions/parkScenery';
+import { rainbowScenery } from './definitions/rainbowScenery';
+import { schoolyardScenery } from './definitions/schoolyardScenery';
+
 export const sceneries = {
-  day: { skyColors: ['#8FD8FF', '#EFFBFF'] },
-  dusk: { skyColors: ['#6E4FF0', '#FFB9D6'] },
-  blocks: { skyColors: ['#FFB7AE', '#FFF3E4'] },
-  balloons: { skyColors: ['#8FD8FF', '#EFFBFF'] },
-  rainbow: { skyColors: ['#CDBDFF', '#FBF3FF'] },
-  farm: { skyColors: ['#FFCF87', '#FFF7E0'] },
-  park: { skyColors: ['#9FE3F0', '#F6FFE6'] },
-  clinic: { skyColors: ['#9BE6DF', '#F0FFFC'] },
-  schoolyard: { skyColors: ['#FFBFDF', '#FFF5EE'] },
-  house: { skyColors: ['#B4C2FF', '#FFEDE4'] },
-} as const;
+  day: dayScenery,
+  dusk: duskScenery,
+  blocks: blocksScenery,
+  balloons: balloonsScenery,
+  rainbow: rainbowScenery,
+  farm: farmScenery,
+  park: parkScenery,
+  clinic: clinicScenery,
+  schoolyard: schoolyardScenery,
+  house: houseScenery,
+};
 
 export type SceneryName = keyof typeof sceneries;

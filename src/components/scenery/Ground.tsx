@@ -1,0 +1,44 @@
+import { memo, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+import Svg, { G, Path } from 'react-native-svg';
+
+import { Decoration } from '../Decoration';
+import type { SceneryDefinition } from './sceneryDefinition';
+import { SceneryItems } from './SceneryItems';
+import { useSceneryScale } from './useSceneryScale';
+
+/** In scenery units. */
+const HILL_PATH_WIDTH = 390;
+const MAX_HEIGHT_ABOVE_HORIZON = 90;
+
+const grassColors = ['#BDEBA6', '#94DC82', '#78CF74'];
+
+interface GroundProps {
+  readonly scenery: SceneryDefinition;
+  readonly horizonY: number;
+}
+
+/** The hills, which stretch to the screen's width, and the items on them, which do not. */
+export const Ground = memo(function Ground({ scenery, horizonY }: GroundProps): ReactElement {
+  const { width, height } = useWindowDimensions();
+  const scale = useSceneryScale();
+  const top = Math.floor(horizonY - MAX_HEIGHT_ABOVE_HORIZON * scale);
+  const [farColor, middleColor, nearColor] = scenery.hillColors ?? grassColors;
+  return (
+    <Decoration style={{ top }}>
+      <Svg width={width} height={height - top}>
+        <G transform={`scale(${scale}) translate(0 ${MAX_HEIGHT_ABOVE_HORIZON})`}>
+          <G transform={`scale(${width / scale / HILL_PATH_WIDTH} 1)`}>
+            <Path
+              d={`M0 30C70 -14 140 -6 210 30C270 0 340 -14 390 10V${height}H0Z`}
+              fill={farColor}
+            />
+            <Path d={`M0 62C110 24 250 84 390 44V${height}H0Z`} fill={middleColor} />
+            <Path d={`M0 142C130 172 260 104 390 132V${height}H0Z`} fill={nearColor} />
+          </G>
+          <SceneryItems items={scenery.groundItems} xUnit={width / scale} yUnit={1} />
+        </G>
+      </Svg>
+    </Decoration>
+  );
+});

@@ -1,0 +1,26 @@
+import { palette } from '../palette';
+import type { SceneryDefinition } from '../sceneryDefinition';
+import { Birds } from '../shapes/Birds';
+import { Bush } from '../shapes/Bush';
+import { Cloud } from '../shapes/Cloud';
+import { Sun } from '../shapes/Sun';
+import { Tree } from '../shapes/Tree';
+import { meadowFlowers } from './meadowFlowers';
+
+export const dayScenery: SceneryDefinition = {
+  skyColors: ['#8FD8FF', '#EFFBFF'],
+  skyItems: [
+    { shape: <Sun />, x: 0.1, y: 0.3, scale: 0.8, isTabletOnly: true },
+    { shape: <Cloud opacity={0.8} />, x: 0.03, y: 0.5, scale: 0.8 },
+    { shape: <Cloud />, x: 0.66, y: 0.2, scale: 0.7 },
+    { shape: <Cloud />, x: 0.96, y: 0.72 },
+    { shape: <Birds />, x: 0.8, y: 0.42, isTabletOnly: true },
+  ],
+  groundItems: [
+    { shape: <Tree />, x: 0.89, y: 22, scale: 0.8 },
+    { shape: <Tree color={palette.lightGreen} />, x: 0.96, y: 30, scale: 0.55 },
+    { shape: <Tree color={palette.lightGreen} />, x: 0.06, y: 36, scale: 0.6 },
+    { shape: <Bush />, x: 0.13, y: 36, scale: 0.8, isTabletOnly: true },
+    ...meadowFlowers,
+  ],
+};

@@ -1,0 +1,23 @@
+/** Softer than the theme's accents, so that no scenery item is mistaken for a control. */
+export const palette = {
+  white: '#FFFFFF',
+  cream: '#FFF7E6',
+  red: '#FF8F86',
+  darkRed: '#E06C6C',
+  orange: '#FFB673',
+  yellow: '#FFD866',
+  gold: '#F2B84B',
+  green: '#6CCB7C',
+  lightGreen: '#8AD88A',
+  darkGreen: '#55B873',
+  teal: '#58CFCF',
+  blue: '#74B9FF',
+  lightBlue: '#C4E8FF',
+  violet: '#A893FF',
+  darkViolet: '#8572DC',
+  pink: '#FF9CCB',
+  lightPink: '#FFD3E6',
+  wood: '#A9744F',
+  lightWood: '#DBA672',
+  slate: '#6F6A96',
+} as const;
