@@ -5,13 +5,13 @@ export interface Entitlement {
   /** ISO datetime at which the app store last confirmed ownership. No purchase token is stored. */
   readonly verifiedAt: string | null;
   readonly state: 'none' | 'pending' | 'owned';
-  /** True while a purchase is started, pending or unacknowledged. */
-  readonly hasOpenTransaction: boolean;
+  /** ISO datetime. Set only while a purchase is started, pending or unacknowledged. */
+  readonly transactionOpenedAt: string | null;
 }
 
 export const NO_ENTITLEMENT: Entitlement = {
   fullUnlock: false,
   verifiedAt: null,
   state: 'none',
-  hasOpenTransaction: false,
+  transactionOpenedAt: null,
 };
