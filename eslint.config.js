@@ -69,6 +69,12 @@ module.exports = defineConfig([
       '@typescript-eslint/consistent-type-imports': 'error',
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-non-null-assertion': 'error',
+      // A store's methods are bound and never reject, so they can be passed as callbacks.
+      '@typescript-eslint/unbound-method': 'off',
+      '@typescript-eslint/no-misused-promises': [
+        'error',
+        { checksVoidReturn: { attributes: false } },
+      ],
     },
   },
   {
@@ -114,14 +120,14 @@ module.exports = defineConfig([
             {
               name: 'react-native',
               importNames: ['Linking', 'Share'],
-              message: 'Leave the app only through GateStore.',
+              message: 'Leave the app only through a store that opens the gate.',
             },
           ],
           patterns: [
             { regex: '^@react-navigation/', message: 'Navigate through NavigationStore.' },
             {
               regex: '^expo-(print|iap|linking)',
-              message: 'Leave the app only through GateStore.',
+              message: 'Leave the app only through a store that opens the gate.',
             },
           ],
         },

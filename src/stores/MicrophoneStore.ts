@@ -1,0 +1,76 @@
+import { makeStoreObservable } from './makeStoreObservable';
+import type { SettingsStore } from './SettingsStore';
+import {
+  getMicrophoneStatus,
+  type MicrophonePermission,
+  type MicrophoneStatus,
+  type RecognitionAvailability,
+} from '../domain/speech/microphone';
+import type { SpeechListener } from '../services/SpeechListener';
+
+/**
+ * Whether the app can listen. No screen waits on these calls, so they need no timeout: after a
+ * failed call the last known status stays.
+ */
+export class MicrophoneStore {
+  availability: RecognitionAvailability = 'available';
+  /** True if the latest permission prompt or speech pack dialog could not be shown. */
+  hasRequestFailed = false;
+  private wasSetupOffered = false;
+
+  constructor(
+    private readonly listener: SpeechListener,
+    private readonly settings: SettingsStore,
+  ) {
+    makeStoreObservable(this);
+  }
+
+  get status(): MicrophoneStatus {
+    return getMicrophoneStatus(this.settings.values.micPermission, this.availability);
+  }
+
+  /** False when levels skip the Speak stage. A level offers the setup once for each launch. */
+  get isSpeakStageEnabled(): boolean {
+    const canOfferSetup = this.status === 'notAsked' && !this.wasSetupOffered;
+    return this.settings.values.isSpeakingEnabled && (this.status === 'on' || canOfferSetup);
+  }
+
+  markSetupOffered(): void {
+    this.wasSetupOffered = true;
+  }
+
+  async refreshStatus(): Promise<void> {
+    await Promise.allSettled([
+      this.listener.getPermission().then(this.setPermission),
+      this.listener.getAvailability().then(this.setAvailability),
+    ]);
+  }
+
+  requestPermission(): Promise<void> {
+    return this.awaitRequest(this.listener.requestPermission().then(this.setPermission));
+  }
+
+  downloadSpeechPack(): Promise<void> {
+    return this.awaitRequest(this.listener.downloadSpeechPack());
+  }
+
+  private async awaitRequest(request: Promise<void>): Promise<void> {
+    this.hasRequestFailed = false;
+    await request.catch(this.markRequestFailed);
+    await this.refreshStatus();
+  }
+
+  private markRequestFailed(): void {
+    this.hasRequestFailed = true;
+  }
+
+  private setPermission(micPermission: MicrophonePermission): void {
+    if (micPermission !== this.settings.values.micPermission) {
+      this.settings.updateSettings({ micPermission });
+    }
+  }
+
+  private setAvailability(availability: RecognitionAvailability): void {
+    this.availability = availability;
+  }
+}

@@ -1,0 +1,85 @@
+import { getLevelIntroduction, spokenStrings } from '../../content/strings/spokenStrings';
+import type { Stroke } from '../../domain/ink/stroke';
+import type { Level } from '../../domain/levels/level';
+import type { LevelCollection } from '../../domain/levels/levelCollection';
+import type { LevelRun } from '../../domain/progress/progress';
+import { makeStoreObservable } from '../makeStoreObservable';
+import type { LevelContext } from './levelContext';
+import { ListenStageStore } from './ListenStageStore';
+import { SpeakStageStore } from './SpeakStageStore';
+import { type WriteResult, WriteStageStore } from './WriteStageStore';
+
+export type Stage = 'listen' | 'speak' | 'write';
+
+/** One run of a level: Listen, then Speak, then Write. */
+export class LevelPlayStore {
+  stage: Stage = 'listen';
+  readonly level: Level;
+  readonly collection: LevelCollection;
+  readonly listen: ListenStageStore;
+  readonly speak: SpeakStageStore;
+  readonly write: WriteStageStore;
+
+  constructor(
+    private readonly context: LevelContext,
+    private readonly onComplete: (run: LevelRun, ink: readonly Stroke[]) => void,
+  ) {
+    this.level = context.level;
+    this.collection = context.collection.content;
+    this.listen = new ListenStageStore(context, () => this.finishListenStage());
+    this.speak = new SpeakStageStore(context, () => this.startWriteStage());
+    this.write = new WriteStageStore(context, (result) => this.completeLevel(result));
+    makeStoreObservable(this);
+  }
+
+  /** When true, the download screen takes the place of the canvas. */
+  get isWaitingForModel(): boolean {
+    return this.stage === 'write' && !this.context.handwritingModel.isReady;
+  }
+
+  /** True while the voice says the level's word. */
+  get isSpeakingWord(): boolean {
+    const { currentUtterance } = this.context.voice;
+    return currentUtterance !== null && getLevelIntroduction(this.level).includes(currentUtterance);
+  }
+
+  /** True while the child is answering, or waiting for the verdict. */
+  get isBusy(): boolean {
+    return this.speak.isListening || this.write.canvas.isTouched || this.write.isRecognizing;
+  }
+
+  giveInstruction(): Promise<void> {
+    if (!this.isWaitingForModel) return this[this.stage].giveInstruction();
+
+    const { handwritingModel, voice } = this.context;
+    const isDownloading = handwritingModel.downloadState === 'downloading';
+    return voice.speakUtterances([
+      isDownloading ? spokenStrings.downloadingAgain : spokenStrings.askToConnect,
+    ]);
+  }
+
+  replayWord(): Promise<void> {
+    return this[this.stage].replayWord();
+  }
+
+  /** Closes the microphone and abandons pending work. `giveInstruction` resumes the level. */
+  suspendLevel(): void {
+    this[this.stage].suspendStage();
+  }
+
+  private finishListenStage(): void {
+    if (this.stage !== 'listen') return;
+    if (this.context.microphone.isSpeakStageEnabled) this.stage = 'speak';
+    else this.startWriteStage();
+  }
+
+  private startWriteStage(): void {
+    this.stage = 'write';
+    void this.context.handwritingModel.refreshStatus();
+  }
+
+  private completeLevel({ ink, ...writeRun }: WriteResult): void {
+    const speakOutcome = this.speak.outcome ?? 'skipped';
+    this.onComplete({ speakOutcome, speakAttempts: this.speak.attemptCount, ...writeRun }, ink);
+  }
+}

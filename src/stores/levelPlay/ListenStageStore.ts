@@ -1,0 +1,44 @@
+import { runInAction } from 'mobx';
+
+import { getLevelIntroduction, spokenStrings } from '../../content/strings/spokenStrings';
+import { CancellationScope } from '../async/CancellationScope';
+import { makeStoreObservable } from '../makeStoreObservable';
+import type { LevelContext } from './levelContext';
+
+export class ListenStageStore {
+  /** The forward arrow appears once this is true. */
+  hasHeardWord = false;
+  private readonly scope = new CancellationScope();
+
+  constructor(
+    private readonly context: LevelContext,
+    private readonly onFinish: () => void,
+  ) {
+    makeStoreObservable(this);
+  }
+
+  async giveInstruction(): Promise<void> {
+    const signal = this.scope.startTask();
+    await this.speakWord(signal);
+    if (!signal.aborted) await this.context.voice.speakUtterances([spokenStrings.tapArrow]);
+  }
+
+  replayWord(): Promise<void> {
+    return this.hasHeardWord ? this.speakWord(this.scope.startTask()) : this.giveInstruction();
+  }
+
+  finishStage(): void {
+    if (!this.hasHeardWord) return;
+    this.suspendStage();
+    this.onFinish();
+  }
+
+  suspendStage(): void {
+    this.scope.cancelTask();
+  }
+
+  private async speakWord(signal: AbortSignal): Promise<void> {
+    await this.context.voice.speakUtterances(getLevelIntroduction(this.context.level));
+    if (!signal.aborted) runInAction(() => (this.hasHeardWord = true));
+  }
+}
