@@ -1,0 +1,94 @@
+import {
+  NavigationContainer,
+  type NavigationState,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
+import { reaction } from 'mobx';
+import { observer } from 'mobx-react-lite';
+import { type ReactElement, useEffect, useState } from 'react';
+import { BackHandler } from 'react-native';
+
+import { StackScreen } from './StackScreen';
+import { type Audience, routeAudiences } from '../stores/navigation/routes';
+import type { StackEntry } from '../stores/navigation/RouteStack';
+import { useStores } from '../stores/useStores';
+
+// The navigator has one route for each audience, since that is what decides the transition. It
+// knows no screen by name, so no navigation action or deep link can open one.
+type StackParamList = Record<Audience, undefined>;
+
+const Stack = createNativeStackNavigator<StackParamList>();
+
+const fadeOptions: NativeStackNavigationOptions = { animation: 'fade', gestureEnabled: false };
+
+interface AppNavigatorProps {
+  readonly onReady: () => void;
+}
+
+/** Shows the entries of `NavigationStore` in a native stack. */
+export const AppNavigator = observer(function AppNavigator({
+  onReady,
+}: AppNavigatorProps): ReactElement {
+  const { navigation } = useStores();
+  const containerRef = useNavigationContainerRef<StackParamList>();
+  const [initialState] = useState(() => toNavigatorState(navigation.entries));
+
+  useEffect(
+    () =>
+      reaction(
+        () => navigation.entries,
+        (entries) => containerRef.reset(toNavigatorState(entries)),
+      ),
+    [containerRef, navigation],
+  );
+
+  // Registered after the container's own listener, so Android calls this one first.
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      if (!navigation.canGoBack) return false;
+      navigation.goBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [navigation]);
+
+  // An iOS swipe-back is the only change that starts in the native stack.
+  const closeSwipedScreen = (state: NavigationState | undefined): void => {
+    if (state !== undefined && state.routes.length < navigation.entries.length) {
+      navigation.closeScreen();
+    }
+  };
+
+  return (
+    <NavigationContainer
+      ref={containerRef}
+      initialState={initialState}
+      onReady={onReady}
+      onStateChange={closeSwipedScreen}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="child" component={StackScreen} options={fadeOptions} />
+        <Stack.Screen name="gate" component={StackScreen} options={fadeOptions} />
+        <Stack.Screen
+          name="adult"
+          component={StackScreen}
+          options={{ gestureEnabled: !navigation.isBackIntercepted }}
+        />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+});
+
+function toNavigatorState(entries: readonly StackEntry[]): {
+  index: number;
+  routes: { key: string; name: Audience }[];
+} {
+  return {
+    index: entries.length - 1,
+    routes: entries.map(({ key, route }) => ({ key, name: routeAudiences[route.name] })),
+  };
+}

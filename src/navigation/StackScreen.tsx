@@ -1,0 +1,20 @@
+import { useRoute } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+
+import { RouteContent } from './RouteContent';
+import { useStores } from '../stores/useStores';
+
+/** Renders the store's stack entry that has the key of the enclosing navigator route. */
+export function StackScreen(): ReactElement {
+  const { navigation } = useStores();
+  const { key } = useRoute();
+  // Read once: a closing screen stays mounted briefly after its entry has left the stack.
+  const [entry] = useState(() => navigation.entries.find((candidate) => candidate.key === key));
+
+  return (
+    <ErrorBoundary fallback={null} onError={navigation.showErrorScreen}>
+      {entry && <RouteContent route={entry.route} />}
+    </ErrorBoundary>
+  );
+}
