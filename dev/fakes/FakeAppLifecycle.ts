@@ -1,5 +1,5 @@
-import type { AppLifecycle } from '../../src/services/AppLifecycle';
 import { Emitter } from './Emitter';
+import type { AppLifecycle } from '../../src/services/AppLifecycle';
 
 export class FakeAppLifecycle implements AppLifecycle {
   isSplashScreenVisible = true;

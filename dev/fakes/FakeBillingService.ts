@@ -1,3 +1,6 @@
+import { Emitter } from './Emitter';
+import type { FakeConnectivityMonitor } from './FakeConnectivityMonitor';
+import { waitForDelay } from './waitForDelay';
 import { FULL_UNLOCK_PRODUCT_ID } from '../../src/domain/purchase/entitlement';
 import { BillingError } from '../../src/services/BillingService';
 import type {
@@ -7,9 +10,6 @@ import type {
   Purchase,
   PurchaseUpdate,
 } from '../../src/services/BillingService';
-import { Emitter } from './Emitter';
-import type { FakeConnectivityMonitor } from './FakeConnectivityMonitor';
-import { waitForDelay } from './waitForDelay';
 
 export const PAYMENT_SHEET_DURATION_MS = 1000;
 
@@ -31,11 +31,8 @@ export class FakeBillingService implements BillingService {
   /** The name of each method that contacted the store, in call order. */
   readonly requests: (keyof BillingService)[] = [];
   readonly updateEmitter = new Emitter<PurchaseUpdate>();
-  private readonly connectivity: FakeConnectivityMonitor;
 
-  constructor(connectivity: FakeConnectivityMonitor) {
-    this.connectivity = connectivity;
-  }
+  constructor(private readonly connectivity: FakeConnectivityMonitor) {}
 
   async fetchProduct(productId: string): Promise<Product> {
     await this.contactStore('fetchProduct');

@@ -1,5 +1,5 @@
-import type { ConnectivityMonitor } from '../../src/services/ConnectivityMonitor';
 import { Emitter } from './Emitter';
+import type { ConnectivityMonitor } from '../../src/services/ConnectivityMonitor';
 
 export class FakeConnectivityMonitor implements ConnectivityMonitor {
   isConnected = true;

@@ -1,3 +1,4 @@
+import { waitForDelay } from './waitForDelay';
 import type {
   MicrophonePermission,
   RecognitionAvailability,
@@ -8,7 +9,6 @@ import type {
   CaptureRequest,
   SpeechListener,
 } from '../../src/services/SpeechListener';
-import { waitForDelay } from './waitForDelay';
 
 /** The time before each interim result of a scripted capture, and before its end. */
 export const SPEECH_RESULT_DELAY_MS = 600;

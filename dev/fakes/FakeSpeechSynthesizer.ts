@@ -1,6 +1,6 @@
+import { waitForDelay } from './waitForDelay';
 import type { SpeechRate } from '../../src/domain/settings/settings';
 import type { SpeechSynthesizer } from '../../src/services/SpeechSynthesizer';
-import { waitForDelay } from './waitForDelay';
 
 export const UTTERANCE_DURATION_MS = 200;
 

@@ -1,4 +1,3 @@
-import type { Services } from '../../src/services/Services';
 import { FakeAppLifecycle } from './FakeAppLifecycle';
 import { FakeBillingService } from './FakeBillingService';
 import { FakeConnectivityMonitor } from './FakeConnectivityMonitor';
@@ -10,6 +9,7 @@ import { FakeKeyValueStorage } from './FakeKeyValueStorage';
 import { FakeLinkOpener } from './FakeLinkOpener';
 import { FakeSpeechListener } from './FakeSpeechListener';
 import { FakeSpeechSynthesizer } from './FakeSpeechSynthesizer';
+import type { Services } from '../../src/services/Services';
 
 export interface FakeServices extends Services {
   readonly appLifecycle: FakeAppLifecycle;
@@ -17,7 +17,6 @@ export interface FakeServices extends Services {
   readonly connectivity: FakeConnectivityMonitor;
   readonly documentPrinter: FakeDocumentPrinter;
   readonly effectPlayer: FakeEffectPlayer;
-  readonly idGenerator: FakeIdGenerator;
   readonly inkRecognizer: FakeInkRecognizer;
   readonly linkOpener: FakeLinkOpener;
   readonly speechListener: FakeSpeechListener;

@@ -1,0 +1,14 @@
+import { showPhoneFrame } from './showPhoneFrame';
+import { startPreview } from './startPreview';
+
+/** The narrowest window in which the phone frame and the control panel fit side by side. */
+const MIN_FRAMED_WINDOW_WIDTH = 860;
+
+const defaultLayout = window.innerWidth >= MIN_FRAMED_WINDOW_WIDTH ? 'framed' : 'full';
+const layout = new URLSearchParams(location.search).get('layout') ?? defaultLayout;
+
+// public/preview.css describes each layout.
+document.documentElement.dataset.layout = layout;
+
+if (layout === 'framed') showPhoneFrame();
+else startPreview();
