@@ -1,4 +1,11 @@
+import { configure } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
+
+const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
+
+// moti reads the deprecated export when it is imported. Remove the filter once it no longer does.
+const MOTI_WARNING = 'SafeAreaView has been deprecated';
 
 // Each mock is the one that its library ships for Jest.
 jest.mock(
@@ -10,3 +17,12 @@ jest.mock('react-native-keyboard-controller', () =>
 );
 
 setUpTests();
+Dimensions.set({ window: PHONE_WINDOW, screen: PHONE_WINDOW });
+
+// Under fake timers `findBy` and `waitFor` advance the clock. This covers a few utterances.
+configure({ asyncUtilTimeout: 5000 });
+
+const logWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (!String(message).startsWith(MOTI_WARNING)) logWarning(message, ...details);
+};

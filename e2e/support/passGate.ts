@@ -1,0 +1,12 @@
+import type { Page } from '@playwright/test';
+
+import { getButton, waitForInputGuard } from './tap';
+import { GATE_QUESTION_PATTERN, solveGateQuestion } from '../../test/support/app/solveGateQuestion';
+
+/** Reads the open gate's question and confirms the correct answer. */
+export async function passGate(page: Page): Promise<void> {
+  const answer = solveGateQuestion(await page.getByText(GATE_QUESTION_PATTERN).innerText());
+  await waitForInputGuard(page);
+  for (const digit of String(answer)) await getButton(page, digit).tap();
+  await getButton(page, /^confirm/i).tap();
+}

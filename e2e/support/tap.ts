@@ -1,0 +1,31 @@
+import { expect } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
+
+import { waitForPageTime } from './waitForPageTime';
+import { INPUT_GUARD_MS } from '../../src/stores/guidance/InputGuardStore';
+
+const RENDER_DELAY_MS = 100;
+
+/** A new screen or stage ignores touches until the guard's timer has fired and React has rendered. */
+export async function waitForInputGuard(page: Page): Promise<void> {
+  await waitForPageTime(page, INPUT_GUARD_MS);
+  await waitForPageTime(page, RENDER_DELAY_MS);
+}
+
+/** A string `name` must equal the whole accessibility label. */
+export function getButton(page: Page, name: string | RegExp): Locator {
+  return page.getByRole('button', { name, exact: true });
+}
+
+/** Waits for `control` and for the input guard, then touches its center. */
+export async function tapControl(control: Locator): Promise<void> {
+  await expect(control).toBeVisible();
+  await expect(control).toBeEnabled();
+  await waitForInputGuard(control.page());
+  // Without `force`, Playwright waits for the control to stop moving, and some pulse forever.
+  await control.tap({ force: true });
+}
+
+export function tapButton(page: Page, name: string | RegExp): Promise<void> {
+  return tapControl(getButton(page, name));
+}
