@@ -2,14 +2,14 @@ import type { Icon } from 'phosphor-react-native';
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Badge } from './Badge';
 import { ChildButton } from './ChildButton';
 import { ChildCard } from './ChildCard';
 import { ChildText } from './ChildText';
 import { Entrance } from './Entrance';
-import { IconBadge } from './IconBadge';
 import { Mascot } from './mascot/Mascot';
 import { Picture } from './Picture';
-import { accents, controlSizes, radii, spacing, textButtonAccent } from './theme';
+import { accents, colors, controlSizes, radii, spacing, textButtonAccent } from './theme';
 import { useSafeAreaSize } from './useSafeAreaSize';
 
 const phoneSizes = {
@@ -46,7 +46,15 @@ export function ChildNotice({
         <ChildCard style={styles.card}>
           <View style={[styles.disc, { width: discSize, height: discSize }]}>
             <Picture name={pictureName} size={discSize * 0.72} />
-            {badge && <IconBadge {...badge} size={discSize * 0.27} style={styles.badge} />}
+            {badge && (
+              <Badge
+                size={discSize * 0.27}
+                backgroundColor={badge.backgroundColor}
+                position={styles.badge}
+              >
+                <badge.icon size={discSize * 0.15} weight="bold" color={colors.onAccent} />
+              </Badge>
+            )}
           </View>
           <ChildText role="alert" fontSize={sizes.font} style={styles.message}>
             {message}
@@ -78,7 +86,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: accents.blue.background,
   },
-  badge: { right: '12%', bottom: '16%' },
+  badge: { top: '56%', right: '12%' },
   message: { textAlign: 'center' },
   footer: {
     flexGrow: 1,

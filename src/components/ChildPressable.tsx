@@ -25,6 +25,8 @@ interface ChildPressableProps {
   readonly faceColor: string;
   readonly edgeColor: string;
   readonly isPointedAt?: boolean;
+  /** For screen readers. */
+  readonly isSelected?: boolean;
   /** Leaves vertical drags to the enclosing scroll view. */
   readonly isInScrollView?: boolean;
   readonly children: ReactNode;
@@ -45,6 +47,7 @@ export function ChildPressable({
   faceColor,
   edgeColor,
   isPointedAt = false,
+  isSelected,
   isInScrollView = false,
   children,
 }: ChildPressableProps): ReactElement {
@@ -74,6 +77,7 @@ export function ChildPressable({
         accessible
         role="button"
         aria-label={accessibilityLabel}
+        aria-selected={isSelected}
         accessibilityActions={accessibilityActions}
         onAccessibilityAction={() => onPress()}
         style={[{ width, height }, isPointedAt && styles.aboveSiblings]}

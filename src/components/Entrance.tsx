@@ -2,12 +2,11 @@ import type { ReactElement, ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import Animated, { type CSSAnimationKeyframes, useReducedMotion } from 'react-native-reanimated';
 
-import { overshootEasing } from './motion';
+import { fadeIn, overshootEasing } from './motion';
 
 const DURATION_MS = 380;
 const STAGGER_MS = 35;
 
-const fadeIn: CSSAnimationKeyframes = { from: { opacity: 0 }, to: { opacity: 1 } };
 const springIn: CSSAnimationKeyframes = {
   from: { opacity: 0, transform: [{ scale: 0.7 }] },
   to: { opacity: 1, transform: [{ scale: 1 }] },

@@ -29,6 +29,8 @@ export const colors = {
   /** The bottom edge of a white button. */
   surfaceEdge: '#D9D3EE',
   translucentSurface: 'rgba(255, 255, 255, 0.7)',
+  highlightHalo: 'rgba(255, 180, 46, 0.4)',
+  lockedSurface: '#F6F2FA',
   padlock: '#FFD052',
 } as const;
 

@@ -4,6 +4,7 @@ import { WifiSlashIcon } from 'phosphor-react-native/src/icons/WifiSlash';
 import type { ReactElement } from 'react';
 
 import { childStrings } from '../../content/strings/childStrings';
+import type { ModelStatus } from '../../domain/handwritingModel/modelStatus';
 import { ChildNotice } from '../ChildNotice';
 import { accents } from '../theme';
 import { DownloadProgress } from './DownloadProgress';
@@ -15,8 +16,7 @@ const badges = {
 
 interface ModelDownloadViewProps {
   readonly state: 'downloading' | 'offline' | 'failed';
-  /** From 0 to 1, or null when the size of the download is unknown. */
-  readonly progress: number | null;
+  readonly status: ModelStatus;
   /** Shown under the ring while downloading. */
   readonly title?: string;
   readonly offlineMessage: string;
@@ -28,7 +28,7 @@ interface ModelDownloadViewProps {
 /** Fills a `ChildScreen` with the state of the handwriting model's download. */
 export function ModelDownloadView({
   state,
-  progress,
+  status,
   title,
   offlineMessage,
   isSpeaking,
@@ -36,6 +36,7 @@ export function ModelDownloadView({
   onRetry,
 }: ModelDownloadViewProps): ReactElement {
   if (state === 'downloading') {
+    const progress = status.bytesTotal > 0 ? status.bytesDone / status.bytesTotal : null;
     return <DownloadProgress title={title} progress={progress} isSpeaking={isSpeaking} />;
   }
   return (

@@ -1,0 +1,70 @@
+import { ArrowLeftIcon } from 'phosphor-react-native/src/icons/ArrowLeft';
+import { HouseIcon } from 'phosphor-react-native/src/icons/House';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { childStrings, getStarCountLabel } from '../../content/strings/childStrings';
+import { ChildButton } from '../ChildButton';
+import { ChildText } from '../ChildText';
+import { StarTotal } from '../StarTotal';
+import { colors, controlSizes, radii, spacing } from '../theme';
+import { useSafeAreaSize } from '../useSafeAreaSize';
+
+const MAX_SHORT_TITLE_LENGTH = 9;
+
+const phoneSizes = { button: controlSizes.child, shortTitle: 29, longTitle: 20, total: 20 };
+const tabletSizes = { button: 88, shortTitle: 46, longTitle: 34, total: 30 };
+
+interface GridHeaderProps {
+  readonly title: string;
+  readonly starCount: number;
+  /** Shows a house in place of the back arrow. */
+  readonly isBackToHome: boolean;
+  readonly onBack: () => void;
+}
+
+export function GridHeader({
+  title,
+  starCount,
+  isBackToHome,
+  onBack,
+}: GridHeaderProps): ReactElement {
+  const { isTablet } = useSafeAreaSize();
+  const sizes = isTablet ? tabletSizes : phoneSizes;
+  const titleSize = title.length > MAX_SHORT_TITLE_LENGTH ? sizes.longTitle : sizes.shortTitle;
+  return (
+    <View style={[styles.header, isTablet && styles.tabletHeader]}>
+      <ChildButton
+        accessibilityLabel={isBackToHome ? childStrings.home : childStrings.back}
+        icon={isBackToHome ? HouseIcon : ArrowLeftIcon}
+        iconWeight={isBackToHome ? 'fill' : 'bold'}
+        size={sizes.button}
+        onPress={onBack}
+      />
+      <ChildText role="heading" fontSize={titleSize} numberOfLines={3} style={styles.title}>
+        {title}
+      </ChildText>
+      <View accessible role="img" aria-label={getStarCountLabel(starCount)} style={styles.total}>
+        <StarTotal starCount={starCount} fontSize={sizes.total} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  tabletHeader: { gap: spacing.xl, paddingHorizontal: spacing.xxl, paddingTop: spacing.lg },
+  title: { flex: 1 },
+  total: {
+    paddingVertical: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surface,
+  },
+});

@@ -1,0 +1,65 @@
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+
+import { getGridLayout, type GridItemShape } from '../../components/childGrid/getGridLayout';
+import { GridHeader } from '../../components/childGrid/GridHeader';
+import { GridScreen } from '../../components/childGrid/GridScreen';
+import { getCollectionTheme } from '../../components/getCollectionTheme';
+import { useSafeAreaSize } from '../../components/useSafeAreaSize';
+import type { LevelCollection } from '../../domain/levels/levelCollection';
+import type { CollectionStore } from '../../stores/CollectionStore';
+import { useStores } from '../../stores/useStores';
+import { LevelBubble } from './LevelBubble';
+
+const MAX_SHORT_WORD_LENGTH = 4;
+
+interface CategoryScreenProps {
+  readonly collection: CollectionStore;
+}
+
+/** The levels of one category or custom list. */
+export const CategoryScreen = observer(function CategoryScreen({
+  collection,
+}: CategoryScreenProps): ReactElement {
+  const { idlePrompt, navigation } = useStores();
+  const { content, firstUnfinishedLevel, playableLevels, starCount } = collection;
+  const layout = getGridLayout(getItemShape(content), useSafeAreaSize());
+
+  // The screen stays mounted under a level, and scrolls when the child comes back.
+  const isVisible = navigation.currentRoute?.name === 'Category';
+  const suggestedLevel = isVisible ? (firstUnfinishedLevel ?? playableLevels[0]) : undefined;
+  const pointedLevel = isVisible && idlePrompt.isHandVisible ? suggestedLevel : undefined;
+
+  return (
+    <GridScreen
+      scenery={getCollectionTheme(content.id).scenery}
+      header={
+        <GridHeader
+          title={content.name}
+          starCount={starCount}
+          isBackToHome={navigation.entries.every(({ route }) => route.name !== 'ListPicker')}
+          onBack={navigation.goBack}
+        />
+      }
+      layout={layout}
+      items={content.levels}
+      focusedIndex={content.levels.findIndex((level) => level === suggestedLevel)}
+      getItemKey={(level) => level.id}
+      renderItem={(level) => (
+        <LevelBubble
+          level={level}
+          width={layout.itemWidth}
+          height={layout.itemHeight}
+          isLocked={!playableLevels.includes(level)}
+          isHighlighted={level === firstUnfinishedLevel}
+          isPointedAt={level === pointedLevel}
+        />
+      )}
+    />
+  );
+});
+
+function getItemShape({ kind, levels }: LevelCollection): GridItemShape {
+  if (kind === 'category') return 'bubble';
+  return levels.every(({ word }) => word.length <= MAX_SHORT_WORD_LENGTH) ? 'card' : 'wideCard';
+}
