@@ -33,10 +33,12 @@ function convertNumberWord(token: string): string {
  * punctuation, and with number words as digits: "It's Zoë, two!" becomes "its zoe 2".
  */
 export function normalizeTranscript(text: string): string {
-  const tokens = text
-    .normalize('NFD')
+  return text
+    .normalize('NFD') // Separates each diacritic from its letter, so that the letter is kept.
     .toLowerCase()
-    .replace(/[\u0300-\u036f'’]/g, '')
-    .match(/[a-z0-9]+/g);
-  return (tokens ?? []).map(convertNumberWord).join(' ');
+    .replace(/[^a-z0-9\s]/g, '')
+    .trim()
+    .split(/\s+/)
+    .map(convertNumberWord)
+    .join(' ');
 }

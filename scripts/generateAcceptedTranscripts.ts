@@ -1,0 +1,44 @@
+// Writes the `acceptedTranscripts` of every built-in level. docs/speech.md describes the rules.
+
+import { writeFileSync } from 'node:fs';
+
+import { deriveTranscripts } from './speech/deriveTranscripts';
+import { additionalTranscripts, excludedWords } from './speech/transcriptOverrides';
+import { builtInLevels } from '../src/content/levels';
+import type { Level } from '../src/domain/levels/level';
+import { fillers } from '../src/domain/speech/fillers';
+import { isSpeechMatch } from '../src/domain/speech/isSpeechMatch';
+import { normalizeTranscript } from '../src/domain/speech/normalizeTranscript';
+
+const OUTPUT_PATH = 'src/content/acceptedTranscripts.generated.json';
+
+function listAdditionalTranscripts(level: Level): string[] {
+  return [level.word, level.keyword]
+    .filter((word) => word !== null)
+    .flatMap((word) => additionalTranscripts[word] ?? [])
+    .map(normalizeTranscript);
+}
+
+function listAcceptedTranscripts(level: Level): string[] {
+  const otherLevels = builtInLevels.filter(
+    (otherLevel) => otherLevel.categoryId === level.categoryId && otherLevel !== level,
+  );
+  // A recognizer writes a repeated letter as an abbreviation: "BB".
+  const abbreviations = level.kind === 'letter' ? [level.word.toLowerCase().repeat(2)] : [];
+  const derivedTranscripts = [...deriveTranscripts(level, otherLevels), ...abbreviations].filter(
+    (transcript) => !excludedWords.has(transcript) && !fillers.has(transcript),
+  );
+
+  // The app bundles only the transcripts that the general rules do not already accept.
+  const levelWithoutTranscripts = { ...level, acceptedTranscripts: [] };
+  return [...new Set([...derivedTranscripts, ...listAdditionalTranscripts(level)])]
+    .filter((transcript) => !isSpeechMatch([transcript], levelWithoutTranscripts))
+    .sort();
+}
+
+// One line for each level keeps a diff short enough to review.
+const lines = builtInLevels.map(
+  (level) => `  "${level.id}": ${JSON.stringify(listAcceptedTranscripts(level))}`,
+);
+writeFileSync(OUTPUT_PATH, `{\n${lines.join(',\n')}\n}\n`);
+console.log(`Wrote the transcripts of ${lines.length} levels to ${OUTPUT_PATH}.`);
