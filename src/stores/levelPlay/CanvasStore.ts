@@ -24,10 +24,14 @@ export class CanvasStore {
   glyphIndex = 0;
   /** What to fix in the current glyph. Set by a miss, and cleared by the next touch. */
   hint: WriteHint | null = null;
+  /** The erased ink that `hint` refers to. */
+  rejectedStrokes: readonly Stroke[] = [];
   isDemonstrating = true;
-  isTouched = false;
+  /** Increases when a touch loses its glyph or its stage. The view then drops the live stroke. */
+  interruptedTouchCount = 0;
   /** While true, the ink cannot change. */
   isReadOnly = false;
+  private touchState: 'none' | 'active' | 'interrupted' = 'none';
   private readonly slideTimer = new RestartableTimer();
 
   constructor(
@@ -42,6 +46,10 @@ export class CanvasStore {
     const glyph = this.glyphs[this.glyphIndex];
     if (glyph === undefined) throw new RangeError(`glyphIndex ${this.glyphIndex} is out of range`);
     return glyph;
+  }
+
+  get isTouched(): boolean {
+    return this.touchState === 'active';
   }
 
   get hasInk(): boolean {
@@ -65,9 +73,9 @@ export class CanvasStore {
     );
   }
 
-  /** Call when a pointer goes down or starts to draw. The canvas never slides under a finger. */
+  /** Call when a pointer goes down. The canvas never slides under a finger. */
   beginTouch(): void {
-    this.isTouched = true;
+    this.touchState = 'active';
     this.isDemonstrating = false;
     this.hint = null;
     this.slideTimer.cancel();
@@ -75,8 +83,9 @@ export class CanvasStore {
 
   /** `stroke` is in the units of the current glyph, or null if the touch left no ink. */
   endTouch(stroke: Stroke | null): void {
-    this.isTouched = false;
-    if (this.isReadOnly) return;
+    const wasInterrupted = this.touchState === 'interrupted';
+    this.touchState = 'none';
+    if (this.isReadOnly || wasInterrupted) return;
     if (stroke !== null) {
       const glyph = addStroke(this.currentGlyph, stroke);
       if (glyph.assessment === 'matched' && this.currentGlyph.assessment !== 'matched') {
@@ -96,6 +105,7 @@ export class CanvasStore {
   /** Erases the current glyph. On an empty canvas, goes back one glyph. */
   clearGlyph(): void {
     if (this.isReadOnly) return;
+    this.interruptTouch();
     this.slideTimer.cancel();
     if (this.hasInk) {
       this.replaceCurrentGlyph(createEmptyGlyphInk(this.currentGlyph.character));
@@ -109,6 +119,7 @@ export class CanvasStore {
   eraseRejectedGlyphs(): void {
     this.glyphIndex = this.glyphs.findIndex((glyph) => !glyph.isAccepted);
     this.hint = getWriteHint(this.currentGlyph);
+    this.rejectedStrokes = this.currentGlyph.strokes;
     this.glyphs = this.glyphs.map(resetAfterMiss);
   }
 
@@ -116,10 +127,20 @@ export class CanvasStore {
     this.isDemonstrating = isDemonstrating;
   }
 
+  finishDemonstration(): void {
+    this.isDemonstrating = false;
+  }
+
   setReadOnly(isReadOnly: boolean): void {
     this.isReadOnly = isReadOnly;
-    this.isTouched = false;
+    this.interruptTouch();
     this.slideTimer.cancel();
+  }
+
+  private interruptTouch(): void {
+    if (!this.isTouched) return;
+    this.touchState = 'interrupted';
+    this.interruptedTouchCount++;
   }
 
   private scheduleSlide(): void {
@@ -130,6 +151,7 @@ export class CanvasStore {
   }
 
   private showGlyph(glyphIndex: number): void {
+    this.interruptTouch();
     this.slideTimer.cancel();
     this.glyphIndex = glyphIndex;
     this.hint = null;

@@ -1,0 +1,54 @@
+import { observer } from 'mobx-react-lite';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Mascot } from '../../components/mascot/Mascot';
+import type { MascotPose } from '../../components/mascot/mascotPoses';
+import { useStores } from '../../stores/useStores';
+import type { PlayLayout } from './usePlayLayout';
+
+interface ControlPanelProps {
+  readonly layout: PlayLayout;
+  readonly mascotPose: MascotPose;
+  /** The width of `children` in one row. The mascot shrinks to the width that is left. */
+  readonly buttonsWidth: number;
+  readonly children: ReactNode;
+}
+
+/** The mascot and the buttons of a stage. The buttons are on the side of the writing hand. */
+export const ControlPanel = observer(function ControlPanel({
+  layout: { isLandscape, panelSize, gap },
+  mascotPose,
+  buttonsWidth,
+  children,
+}: ControlPanelProps): ReactElement {
+  const { settings, voice } = useStores();
+  const { isLeftHanded } = settings.values;
+  const rowStyle = isLeftHanded ? styles.reversedRow : styles.row;
+  const mascotSize = isLandscape
+    ? panelSize.width
+    : Math.min(panelSize.width - buttonsWidth, panelSize.height);
+  return (
+    <View
+      testID="control-panel"
+      style={[styles.panel, panelSize, isLandscape ? styles.sidePanel : rowStyle]}
+    >
+      <View style={isLeftHanded !== isLandscape && styles.mirrored}>
+        <Mascot pose={mascotPose} isSpeaking={voice.isSpeaking} size={mascotSize} />
+      </View>
+      <View style={[styles.buttons, rowStyle, isLandscape && styles.sideButtons, { gap }]}>
+        {children}
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  panel: { alignItems: 'center', justifyContent: 'space-between' },
+  sidePanel: { flexDirection: 'column-reverse' },
+  row: { flexDirection: 'row' },
+  reversedRow: { flexDirection: 'row-reverse' },
+  mirrored: { transform: [{ scaleX: -1 }] },
+  buttons: { alignItems: 'center', justifyContent: 'center' },
+  sideButtons: { flex: 1, width: '100%', flexWrap: 'wrap', alignContent: 'center' },
+});

@@ -1,0 +1,43 @@
+import { ArrowLeftIcon } from 'phosphor-react-native/src/icons/ArrowLeft';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ChildButton } from '../../components/ChildButton';
+import { levelPlayStrings } from '../../content/strings/levelPlayStrings';
+import type { Stage } from '../../stores/levelPlay/LevelPlayStore';
+import { useStores } from '../../stores/useStores';
+import { StageIndicator } from './StageIndicator';
+import { INDICATOR_WIDTH_RATIO, usePlayLayout } from './usePlayLayout';
+
+interface StageHeaderProps {
+  readonly stage: Stage;
+  readonly wordBar?: ReactNode;
+  readonly trailingButton?: ReactNode;
+}
+
+export function StageHeader({ stage, wordBar, trailingButton }: StageHeaderProps): ReactElement {
+  const { navigation } = useStores();
+  const { buttonSize, horizontalPadding, topPadding } = usePlayLayout(stage);
+  return (
+    <View
+      style={[
+        styles.header,
+        { height: buttonSize, marginTop: topPadding, marginHorizontal: horizontalPadding },
+      ]}
+    >
+      <ChildButton
+        accessibilityLabel={levelPlayStrings.back}
+        icon={ArrowLeftIcon}
+        size={buttonSize}
+        onPress={navigation.goBack}
+      />
+      <StageIndicator stage={stage} width={buttonSize * INDICATOR_WIDTH_RATIO} />
+      {wordBar}
+      <View style={{ width: buttonSize }}>{trailingButton}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+});

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import Animated, { type DerivedValue, useAnimatedProps } from 'react-native-reanimated';
+import { Path } from 'react-native-svg';
+
+import { roundStrokeProps } from './canvasStyle';
+
+const AnimatedPath = Animated.createAnimatedComponent(Path);
+
+/** Draws nothing. On iOS an empty `d` becomes nil, which is not valid path data. */
+const EMPTY_PATH_DATA = 'M0 0';
+
+interface AnimatedStrokePathProps {
+  readonly testID: string;
+  readonly pathData: DerivedValue<string>;
+  readonly stroke: string;
+  readonly strokeWidth: number;
+}
+
+/** Follows `pathData` on the UI thread. Android redraws a whole `Svg` on each change, so give it its own. */
+export function AnimatedStrokePath({
+  pathData,
+  ...pathProps
+}: AnimatedStrokePathProps): ReactElement {
+  const animatedProps = useAnimatedProps(() => ({ d: pathData.get() || EMPTY_PATH_DATA }));
+  return <AnimatedPath {...roundStrokeProps} {...pathProps} animatedProps={animatedProps} />;
+}

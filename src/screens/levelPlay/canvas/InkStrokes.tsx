@@ -1,0 +1,30 @@
+import { memo, type ReactElement } from 'react';
+
+import type { Stroke } from '../../../domain/ink/stroke';
+import { formatSmoothPath } from '../../../domain/touch/formatSmoothPath';
+import { INK_WIDTH } from './canvasStyle';
+import { StrokePath } from './StrokePath';
+
+interface InkStrokesProps {
+  readonly strokes: readonly Stroke[];
+  readonly color: string;
+}
+
+export const InkStrokes = memo(function InkStrokes({
+  strokes,
+  color,
+}: InkStrokesProps): ReactElement {
+  return (
+    <>
+      {strokes.map((stroke, index) => (
+        <StrokePath
+          key={index}
+          testID="ink-stroke"
+          d={formatSmoothPath(stroke)}
+          stroke={color}
+          strokeWidth={INK_WIDTH}
+        />
+      ))}
+    </>
+  );
+});

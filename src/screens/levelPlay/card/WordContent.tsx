@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+
+import { GlyphText } from '../../../components/GlyphText';
+import { applyLetterCase } from '../../../domain/writing/getWritingTarget';
+import type { CardContentProps } from './cardContentProps';
+import { PictureDisc } from './PictureDisc';
+
+export function WordContent({
+  level,
+  accent,
+  letterCase,
+  isBouncing,
+  width,
+  height,
+}: CardContentProps): ReactElement {
+  const discSize = Math.min(width * 0.82, height * 0.62);
+  return (
+    <>
+      <PictureDisc
+        level={level}
+        size={discSize}
+        color={accent.background}
+        isBouncing={isBouncing}
+      />
+      <GlyphText
+        text={applyLetterCase(level.word, letterCase)}
+        maxWidth={width * 0.86}
+        maxHeight={height * (level.word.includes(' ') ? 0.27 : 0.2)}
+      />
+    </>
+  );
+}

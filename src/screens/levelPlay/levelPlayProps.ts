@@ -1,0 +1,5 @@
+import type { LevelPlayStore } from '../../stores/levelPlay/LevelPlayStore';
+
+export interface LevelPlayProps {
+  readonly levelPlay: LevelPlayStore;
+}

@@ -1,0 +1,37 @@
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+
+import type { MascotPose } from '../../../components/mascot/mascotPoses';
+import type { SpeakStageStore } from '../../../stores/levelPlay/SpeakStageStore';
+import { useStores } from '../../../stores/useStores';
+import { ControlPanel } from '../ControlPanel';
+import type { LevelPlayProps } from '../levelPlayProps';
+import { ReplayButton } from '../ReplayButton';
+import { usePlayLayout } from '../usePlayLayout';
+import { MicrophoneButton } from './MicrophoneButton';
+
+export const SpeakControls = observer(function SpeakControls({
+  levelPlay,
+}: LevelPlayProps): ReactElement {
+  const { voice } = useStores();
+  const layout = usePlayLayout('speak');
+  const { buttonSize, mainButtonSize, gap } = layout;
+  const microphoneSize = mainButtonSize * 1.17;
+  return (
+    <ControlPanel
+      layout={layout}
+      mascotPose={getMascotPose(levelPlay.speak, voice.isSpeaking)}
+      buttonsWidth={microphoneSize + 3 * gap + buttonSize}
+    >
+      <MicrophoneButton speak={levelPlay.speak} size={microphoneSize} margin={gap} />
+      <ReplayButton size={buttonSize} onPress={levelPlay.replayWord} />
+    </ControlPanel>
+  );
+});
+
+function getMascotPose(speak: SpeakStageStore, isSpeaking: boolean): MascotPose {
+  if (speak.outcome === 'matched') return 'cheering';
+  if (speak.isListening) return 'listening';
+  if (speak.missCount > 0) return 'encouraging';
+  return isSpeaking ? 'speaking' : 'idle';
+}
