@@ -17,6 +17,7 @@ import { SettingsStore } from './SettingsStore';
 import { RecordStore } from './storage/RecordStore';
 import { VoiceStore } from './VoiceStore';
 import { WordListStore } from './WordListStore';
+import { WorksheetStore } from './WorksheetStore';
 
 /** The stores that screens may use. */
 export interface Stores {
@@ -36,6 +37,7 @@ export interface Stores {
   readonly settings: SettingsStore;
   readonly voice: VoiceStore;
   readonly wordLists: WordListStore;
+  readonly worksheets: WorksheetStore;
 }
 
 /** Adds the stores that only `startStores` may use. */
@@ -93,5 +95,6 @@ export function createStores(services: Services): RootStores {
     settings,
     voice,
     wordLists,
+    worksheets: new WorksheetStore(services.documentPrinter, navigation, settings),
   };
 }

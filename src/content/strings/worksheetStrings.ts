@@ -1,0 +1,23 @@
+export const worksheetStrings = {
+  title: 'Tracing sheets',
+  previewLabel: (text: string): string => `Preview of the row for ${text}`,
+  previewCaption: 'Each level gets a row like this. Fits US Letter and A4.',
+  selectedCount: (selectedCount: number, levelCount: number): string =>
+    `${selectedCount} of ${levelCount} selected`,
+  selectAll: 'Select all',
+  selectNone: 'Select none',
+  lockedTitle: 'These sheets are in the full version',
+  lockedLevels: (levelCount: number): string =>
+    `${levelCount} levels are locked. The full version lets you play and print them.`,
+  seeFullVersion: 'See the full version',
+  print: 'Print',
+  selectToPrint: 'Select a level to print',
+  preparing: 'Preparing the sheets…',
+  failedTitle: 'The sheets didn’t print',
+  failedMessage: 'Your selection is still here. Try again.',
+  sheet: {
+    instruction: 'Say it out loud. Start at the green dot and trace. Then write it by yourself!',
+    name: 'Name',
+    date: 'Date',
+  },
+} as const;

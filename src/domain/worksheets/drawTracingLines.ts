@@ -1,0 +1,90 @@
+import type { Drawing, DrawingPath } from './drawing';
+import { worksheetPalette } from './worksheetPalette';
+import { getGuideStrokes } from '../ink/getGuideStrokes';
+import { getInkLength } from '../ink/getInkLength';
+import { getGlyph, RULED_LINES } from '../ink/glyphTable';
+import { createStrokeStart } from '../ink/strokeStart';
+
+// Lengths are in glyph units. At `MIN_LINE_WIDTH` a printed capital is about 15 mm tall.
+const MIN_LINE_WIDTH = 980;
+const SIDE_MARGIN = 24;
+const LETTER_GAP = 26;
+const SPACE_WIDTH = 30;
+const REPEAT_GAP = 84;
+const TRACING_LINE_TOP = 12;
+const EMPTY_LINE_TOP = 182;
+const HEIGHT = 316;
+/** A shorter stroke, such as the dot of i, has no direction to show. */
+const MIN_ARROW_STROKE_LENGTH = 20;
+
+const START_DOT_PATH = 'M-4.5 0a4.5 4.5 0 1 0 9 0a4.5 4.5 0 1 0 -9 0';
+const ARROW_PATH = 'M0 0H14M19 0L13 -3.5V3.5Z';
+
+/**
+ * Draws `text` in dots on a ruled line, as many times as it fits, above an empty ruled line.
+ * A long text widens the drawing, so it prints smaller and is never cut.
+ */
+export function drawTracingLines(text: string): Drawing {
+  const textWidth = [...text].reduce((sum, character) => sum + getAdvance(character), -LETTER_GAP);
+  const width = Math.max(MIN_LINE_WIDTH, textWidth + 2 * SIDE_MARGIN);
+  const repeatCount = Math.floor((width - 2 * SIDE_MARGIN + REPEAT_GAP) / (textWidth + REPEAT_GAP));
+
+  const paths = [TRACING_LINE_TOP, EMPTY_LINE_TOP].flatMap((top) => drawRuledLines(top, width));
+  for (let repeatIndex = 0; repeatIndex < repeatCount; repeatIndex++) {
+    let x = SIDE_MARGIN + repeatIndex * (textWidth + REPEAT_GAP);
+    for (const character of text) {
+      if (character !== ' ') {
+        paths.push(drawDottedGlyph(character, x));
+        paths.push(...drawStartMarkers(character, x, { hasArrows: repeatIndex === 0 }));
+      }
+      x += getAdvance(character);
+    }
+  }
+  return { width, height: HEIGHT, paths, imageFrames: [] };
+}
+
+function getAdvance(character: string): number {
+  return (character === ' ' ? SPACE_WIDTH : getGlyph(character).width) + LETTER_GAP;
+}
+
+function drawRuledLines(top: number, width: number): DrawingPath[] {
+  const drawLine = (y: number, stroke: string): DrawingPath => ({
+    d: `M1 ${top + y}H${width - 1}`,
+    stroke,
+    strokeWidth: 1.8,
+  });
+  return [
+    drawLine(RULED_LINES.top, worksheetPalette.ruledLine),
+    { ...drawLine(RULED_LINES.midline, worksheetPalette.ruledLine), strokeDasharray: '12 12' },
+    drawLine(RULED_LINES.baseline, worksheetPalette.baseline),
+  ];
+}
+
+function drawDottedGlyph(character: string, x: number): DrawingPath {
+  return {
+    d: getGlyph(character).strokePaths.join(''),
+    transform: `translate(${x} ${TRACING_LINE_TOP})`,
+    stroke: worksheetPalette.dots,
+    strokeWidth: 4.6,
+    strokeDasharray: '0.1 9.85',
+  };
+}
+
+function drawStartMarkers(
+  character: string,
+  x: number,
+  { hasArrows }: { readonly hasArrows: boolean },
+): DrawingPath[] {
+  return getGuideStrokes(character).map((stroke) => {
+    const start = createStrokeStart(stroke);
+    const hasArrow = hasArrows && getInkLength([stroke]) >= MIN_ARROW_STROKE_LENGTH;
+    const position = `${x + start.x} ${TRACING_LINE_TOP + start.y}`;
+    return {
+      d: hasArrow ? START_DOT_PATH + ARROW_PATH : START_DOT_PATH,
+      transform: `translate(${position}) rotate(${Math.round(start.angleDegrees)})`,
+      fill: worksheetPalette.startMarker,
+      stroke: worksheetPalette.startMarker,
+      strokeWidth: 2,
+    };
+  });
+}

@@ -1,0 +1,103 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { TextField } from './TextField';
+import { useBackInterceptor } from './useBackInterceptor';
+import { AdultButton } from '../../components/adult/AdultButton';
+import { AdultScreen } from '../../components/adult/AdultScreen';
+import { AdultScrollView } from '../../components/adult/AdultScrollView';
+import { AdultText } from '../../components/adult/AdultText';
+import { NoticeBanner } from '../../components/adult/NoticeBanner';
+import { SectionTitle } from '../../components/adult/SectionTitle';
+import { accents, radii, spacing } from '../../components/theme';
+import { pasteStrings } from '../../content/strings/wordListStrings';
+import { evaluatePaste, type PasteResult } from '../../domain/wordLists/evaluatePaste';
+
+interface PasteViewProps {
+  readonly initialText: string;
+  readonly existingWordCount: number;
+  readonly onAdd: (entries: readonly string[]) => void;
+  readonly onClose: () => void;
+}
+
+/** Shows how a pasted text splits into words before they are added. */
+export function PasteView({
+  initialText,
+  existingWordCount,
+  onAdd,
+  onClose,
+}: PasteViewProps): ReactElement {
+  const [text, setText] = useState(initialText);
+  const result = evaluatePaste(text, existingWordCount);
+  const entries = result.status === 'accepted' ? result.entries : [];
+  const errorMessage = getErrorMessage(result);
+
+  useBackInterceptor(onClose);
+
+  const footer = (
+    <>
+      {errorMessage !== undefined && <NoticeBanner tone="error" message={errorMessage} />}
+      <AdultButton
+        label={pasteStrings.add(entries.length)}
+        isDisabled={entries.length === 0}
+        onPress={() => onAdd(entries)}
+      />
+    </>
+  );
+
+  return (
+    <AdultScreen title={pasteStrings.title} backIcon="close" onBack={onClose} footer={footer}>
+      <AdultScrollView>
+        <AdultText variant="caption" style={styles.help}>
+          {pasteStrings.help}
+        </AdultText>
+        <TextField
+          accessibilityLabel={pasteStrings.fieldLabel}
+          placeholder={pasteStrings.placeholder}
+          value={text}
+          errorMessage={errorMessage}
+          multiline
+          autoFocus
+          autoCapitalize="none"
+          textAlignVertical="top"
+          onChangeText={setText}
+          style={styles.field}
+        />
+        {entries.length > 0 && <SectionTitle title={pasteStrings.found} />}
+        <View style={styles.entries}>
+          {entries.map((entry, index) => (
+            <View key={index} style={styles.entry}>
+              <AdultText variant="label" numberOfLines={1}>
+                {entry}
+              </AdultText>
+            </View>
+          ))}
+        </View>
+      </AdultScrollView>
+    </AdultScreen>
+  );
+}
+
+function getErrorMessage(result: PasteResult): string | undefined {
+  switch (result.status) {
+    case 'accepted':
+      return undefined;
+    case 'tooLong':
+      return pasteStrings.tooLong;
+    case 'tooManyWords':
+      return pasteStrings.tooManyWords(result.excessCount);
+  }
+}
+
+const styles = StyleSheet.create({
+  help: { paddingHorizontal: spacing.xs },
+  field: { height: 140 },
+  entries: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  entry: {
+    maxWidth: '100%',
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.pill,
+    backgroundColor: accents.violet.background,
+  },
+});

@@ -1,0 +1,81 @@
+import { observer } from 'mobx-react-lite';
+import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
+import { type ReactElement, useState } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+
+import { WordListCard } from './WordListCard';
+import { AdultButton } from '../../components/adult/AdultButton';
+import { AdultScreen } from '../../components/adult/AdultScreen';
+import { AdultScrollView } from '../../components/adult/AdultScrollView';
+import { AdultText } from '../../components/adult/AdultText';
+import { columnStyle } from '../../components/adult/columnStyle';
+import { ConfirmationDialog } from '../../components/adult/ConfirmationDialog';
+import { EmptyState } from '../../components/adult/EmptyState';
+import { spacing } from '../../components/theme';
+import { wordListsStrings } from '../../content/strings/wordListStrings';
+import type { LevelCollection } from '../../domain/levels/levelCollection';
+import { useStores } from '../../stores/useStores';
+
+export const WordListsScreen = observer(function WordListsScreen(): ReactElement {
+  const { catalog, navigation, wordLists } = useStores();
+  const [listToDelete, setListToDelete] = useState<LevelCollection | null>(null);
+
+  const openEditor = (listId: string | null): void =>
+    navigation.openAdultScreen({ name: 'WordListEditor', listId });
+
+  return (
+    <AdultScreen
+      title={wordListsStrings.title}
+      onBack={navigation.goBack}
+      footer={
+        <AdultButton
+          label={wordListsStrings.create}
+          icon={PlusIcon}
+          onPress={() => openEditor(null)}
+        />
+      }
+    >
+      {catalog.lists.length === 0 ? (
+        <AdultScrollView isCentered>
+          <EmptyState title={wordListsStrings.emptyTitle} message={wordListsStrings.emptyMessage} />
+        </AdultScrollView>
+      ) : (
+        <FlatList
+          data={catalog.lists}
+          keyExtractor={(list) => list.content.id}
+          contentContainerStyle={[columnStyle, styles.content]}
+          ListHeaderComponent={
+            <AdultText variant="caption" style={styles.introduction}>
+              {wordListsStrings.introduction}
+            </AdultText>
+          }
+          renderItem={({ item: list }) => (
+            <WordListCard
+              list={list}
+              onEdit={() => openEditor(list.content.id)}
+              onPrint={() => navigation.openAdultScreen({ name: 'Worksheet', collection: list })}
+              onDelete={() => setListToDelete(list.content)}
+            />
+          )}
+        />
+      )}
+      {listToDelete !== null && (
+        <ConfirmationDialog
+          title={wordListsStrings.deleteTitle(listToDelete.name)}
+          message={wordListsStrings.deleteMessage}
+          confirmLabel={wordListsStrings.deleteConfirm}
+          onConfirm={() => {
+            wordLists.deleteList(listToDelete.id);
+            setListToDelete(null);
+          }}
+          onCancel={() => setListToDelete(null)}
+        />
+      )}
+    </AdultScreen>
+  );
+});
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: spacing.sm },
+  introduction: { paddingHorizontal: spacing.xs },
+});

@@ -1,0 +1,68 @@
+import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { AdultText } from '../../components/adult/AdultText';
+import { pressStyles } from '../../components/adult/pressStyles';
+import { LevelPicture } from '../../components/LevelPicture';
+import { colors, radii, spacing } from '../../components/theme';
+import type { Level } from '../../domain/levels/level';
+
+interface LevelCheckboxProps {
+  readonly level: Level;
+  readonly isChecked: boolean;
+  readonly onToggle: () => void;
+}
+
+export function LevelCheckbox({ level, isChecked, onToggle }: LevelCheckboxProps): ReactElement {
+  return (
+    <Pressable
+      role="checkbox"
+      aria-label={level.word}
+      aria-checked={isChecked}
+      onPress={onToggle}
+      style={({ pressed }) => [
+        styles.tile,
+        isChecked && styles.checkedTile,
+        pressed && pressStyles.pressed,
+      ]}
+    >
+      <LevelPicture level={level} size={40} />
+      <AdultText variant="label" isCentered>
+        {level.word}
+      </AdultText>
+      <View style={[styles.box, isChecked && styles.checkedBox]}>
+        {isChecked && <CheckIcon size={12} weight="bold" color={colors.onAccent} />}
+      </View>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: spacing.xs,
+    padding: spacing.xs,
+    paddingTop: spacing.lg,
+    borderWidth: 2,
+    borderColor: colors.border,
+    borderRadius: radii.control,
+    backgroundColor: colors.surface,
+  },
+  checkedTile: { borderColor: colors.adultPrimary },
+  box: {
+    position: 'absolute',
+    top: spacing.xs,
+    right: spacing.xs,
+    width: 18,
+    height: 18,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1.5,
+    borderColor: colors.secondaryText,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surface,
+  },
+  checkedBox: { borderColor: colors.adultPrimary, backgroundColor: colors.adultPrimary },
+});
