@@ -62,18 +62,19 @@ export class LevelPlayStore {
     return this[this.stage].replayWord();
   }
 
-  /** Closes the microphone and abandons pending work. `giveInstruction` resumes the level. */
+  /** Closes the microphone, abandons pending work and ignores input until `giveInstruction`. */
   suspendLevel(): void {
     this[this.stage].suspendStage();
   }
 
   private finishListenStage(): void {
-    if (this.stage !== 'listen') return;
+    this.suspendLevel();
     if (this.context.microphone.isSpeakStageEnabled) this.stage = 'speak';
     else this.startWriteStage();
   }
 
   private startWriteStage(): void {
+    this.suspendLevel();
     this.stage = 'write';
     void this.context.handwritingModel.refreshStatus();
   }

@@ -8,6 +8,7 @@ import type { LevelContext } from './levelContext';
 export class ListenStageStore {
   /** The forward arrow appears once this is true. */
   hasHeardWord = false;
+  private isActive = false;
   private readonly scope = new CancellationScope();
 
   constructor(
@@ -18,22 +19,23 @@ export class ListenStageStore {
   }
 
   async giveInstruction(): Promise<void> {
+    this.isActive = true;
     const signal = this.scope.startTask();
     await this.speakWord(signal);
     if (!signal.aborted) await this.context.voice.speakUtterances([spokenStrings.tapArrow]);
   }
 
-  replayWord(): Promise<void> {
-    return this.hasHeardWord ? this.speakWord(this.scope.startTask()) : this.giveInstruction();
+  async replayWord(): Promise<void> {
+    if (!this.isActive) return;
+    await (this.hasHeardWord ? this.speakWord(this.scope.startTask()) : this.giveInstruction());
   }
 
   finishStage(): void {
-    if (!this.hasHeardWord) return;
-    this.suspendStage();
-    this.onFinish();
+    if (this.isActive && this.hasHeardWord) this.onFinish();
   }
 
   suspendStage(): void {
+    this.isActive = false;
     this.scope.cancelTask();
   }
 

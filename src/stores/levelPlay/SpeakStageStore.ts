@@ -16,6 +16,7 @@ export class SpeakStageStore {
   missCount = 0;
   /** Set as soon as the stage is decided. Its closing words may still be playing. */
   outcome: SpeakOutcome | null = null;
+  private isActive = false;
   private engineErrorCount = 0;
   private readonly scope = new CancellationScope();
 
@@ -32,6 +33,7 @@ export class SpeakStageStore {
 
   async giveInstruction(): Promise<void> {
     const { level, microphone, voice } = this.context;
+    this.isActive = true;
     // The closing words were interrupted.
     if (this.outcome !== null) return this.onFinish();
     if (!microphone.isSpeakStageEnabled) return this.skipStage();
@@ -44,14 +46,14 @@ export class SpeakStageStore {
 
   /** Cancels a capture without a miss. */
   async replayWord(): Promise<void> {
-    if (this.outcome !== null) return;
-    this.suspendStage();
+    if (!this.isActive || this.outcome !== null) return;
+    this.cancelTask();
     await this.context.voice.speakUtterances([getSpokenWord(this.context.level)]);
   }
 
   async pressMicrophone(): Promise<void> {
     const { microphone, navigation } = this.context;
-    if (this.isListening || this.outcome !== null) return;
+    if (!this.isActive || this.isListening || this.outcome !== null) return;
     if (!microphone.isSpeakStageEnabled) return this.skipStage();
     if (microphone.status === 'on') return this.listenForWord();
 
@@ -60,13 +62,18 @@ export class SpeakStageStore {
   }
 
   suspendStage(): void {
+    this.isActive = false;
+    this.cancelTask();
+  }
+
+  private cancelTask(): void {
     this.scope.cancelTask();
     this.isListening = false;
     this.inputLevel = 0;
   }
 
   private startTask(): AbortSignal {
-    this.suspendStage();
+    this.cancelTask();
     return this.scope.startTask();
   }
 
@@ -83,7 +90,7 @@ export class SpeakStageStore {
   }
 
   private async handleAnswer(answerOutcome: AnswerOutcome): Promise<void> {
-    this.suspendStage();
+    this.cancelTask();
     this.engineErrorCount = answerOutcome === 'failed' ? this.engineErrorCount + 1 : 0;
     switch (answerOutcome) {
       case 'matched':
@@ -127,7 +134,6 @@ export class SpeakStageStore {
   }
 
   private skipStage(): void {
-    this.suspendStage();
     this.outcome = 'skipped';
     this.onFinish();
   }

@@ -220,3 +220,12 @@ describe('undetermined permission', () => {
     expect(speak.outcome).toBe('skipped');
   });
 });
+
+test('ignores a microphone button that is released after the level was left', async () => {
+  const { stores, services, speak } = await startSpeakStage();
+  stores.navigation.goBack();
+
+  await speak.pressMicrophone();
+
+  expect(services.speechListener.captureCount).toBe(0);
+});

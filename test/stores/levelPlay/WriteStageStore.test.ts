@@ -203,3 +203,12 @@ describe.each([
     expect((await submitToBrokenRecognizer(2)).write.canSkip).toBe(true);
   });
 });
+
+test('ignores a stroke that ends after the level was left', async () => {
+  const { stores, canvas } = await startWriteStage({ word: 'cat' });
+  stores.navigation.goBack();
+
+  drawStrokes(canvas, getGuideStrokes('c'));
+
+  expect(canvas.hasInk).toBe(false);
+});
