@@ -6,6 +6,8 @@ import { GlyphText } from './GlyphText';
 import { type Accent, colors } from './theme';
 import { glyphCharacters } from '../domain/ink/glyphTable';
 
+const LETTER_OR_DIGIT_PATTERN = /[\p{L}\d]/u;
+
 interface LetterTileProps {
   /** A word or a list name. A list name can start with a character that has no glyph. */
   readonly text: string;
@@ -15,7 +17,7 @@ interface LetterTileProps {
 
 /** A toy block with the initial of `text`. */
 export function LetterTile({ text, accent, size }: LetterTileProps): ReactElement {
-  const [initial = ''] = text.toUpperCase();
+  const initial = LETTER_OR_DIGIT_PATTERN.exec(text.toUpperCase())?.[0] ?? '#';
   const borderRadius = size * 0.24;
   const initialSize = size * 0.6;
   return (

@@ -1,6 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 
+import { LevelBubble } from './LevelBubble';
 import { getGridLayout, type GridItemShape } from '../../components/childGrid/getGridLayout';
 import { GridHeader } from '../../components/childGrid/GridHeader';
 import { GridScreen } from '../../components/childGrid/GridScreen';
@@ -9,7 +10,6 @@ import { useSafeAreaSize } from '../../components/useSafeAreaSize';
 import type { LevelCollection } from '../../domain/levels/levelCollection';
 import type { CollectionStore } from '../../stores/CollectionStore';
 import { useStores } from '../../stores/useStores';
-import { LevelBubble } from './LevelBubble';
 
 const MAX_SHORT_WORD_LENGTH = 4;
 

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Ribbon } from './Ribbon';
+import { Sunburst } from './Sunburst';
 import { CollectionIcon } from '../../components/CollectionIcon';
 import { Entrance } from '../../components/Entrance';
 import { LoopAnimation } from '../../components/LoopAnimation';
@@ -10,8 +12,6 @@ import { Picture } from '../../components/Picture';
 import { accents, colors, radii } from '../../components/theme';
 import { childStrings } from '../../content/strings/childStrings';
 import type { LevelCollection } from '../../domain/levels/levelCollection';
-import { Ribbon } from './Ribbon';
-import { Sunburst } from './Sunburst';
 
 /** In dp at a `scale` of 1. */
 const MASCOT_SIZE = 164;

@@ -1,6 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 
+import { ListTile } from './ListTile';
 import { getGridLayout } from '../../components/childGrid/getGridLayout';
 import { GridHeader } from '../../components/childGrid/GridHeader';
 import { GridScreen } from '../../components/childGrid/GridScreen';
@@ -8,7 +9,6 @@ import { customListTheme } from '../../components/getCollectionTheme';
 import { useSafeAreaSize } from '../../components/useSafeAreaSize';
 import { childStrings } from '../../content/strings/childStrings';
 import { useStores } from '../../stores/useStores';
-import { ListTile } from './ListTile';
 
 export const ListPickerScreen = observer(function ListPickerScreen(): ReactElement {
   const { catalog, idlePrompt, navigation } = useStores();

@@ -3,11 +3,11 @@ import { G, Path, Rect } from 'react-native-svg';
 
 import { palette } from '../palette';
 import type { SceneryDefinition } from '../sceneryDefinition';
+import { meadowFlowers } from './meadowFlowers';
 import { Bush } from '../shapes/Bush';
 import { Cloud } from '../shapes/Cloud';
 import { GlyphShape } from '../shapes/GlyphShape';
 import { Tree } from '../shapes/Tree';
-import { meadowFlowers } from './meadowFlowers';
 
 function drawHotAirBalloon(color: string): ReactElement {
   return (

@@ -3,10 +3,10 @@ import { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { palette } from '../palette';
 import type { SceneryDefinition } from '../sceneryDefinition';
+import { meadowFlowers } from './meadowFlowers';
 import { Cloud } from '../shapes/Cloud';
 import { GlyphShape } from '../shapes/GlyphShape';
 import { Tree } from '../shapes/Tree';
-import { meadowFlowers } from './meadowFlowers';
 
 function drawBlock(character: string, color: string, transform = 'translate(0 -16)'): ReactElement {
   return (

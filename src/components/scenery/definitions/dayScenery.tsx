@@ -1,11 +1,11 @@
 import { palette } from '../palette';
 import type { SceneryDefinition } from '../sceneryDefinition';
+import { meadowFlowers } from './meadowFlowers';
 import { Birds } from '../shapes/Birds';
 import { Bush } from '../shapes/Bush';
 import { Cloud } from '../shapes/Cloud';
 import { Sun } from '../shapes/Sun';
 import { Tree } from '../shapes/Tree';
-import { meadowFlowers } from './meadowFlowers';
 
 export const dayScenery: SceneryDefinition = {
   skyColors: ['#8FD8FF', '#EFFBFF'],

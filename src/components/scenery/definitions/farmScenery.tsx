@@ -2,12 +2,12 @@ import { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { palette } from '../palette';
 import type { SceneryDefinition } from '../sceneryDefinition';
+import { meadowFlowers } from './meadowFlowers';
 import { Birds } from '../shapes/Birds';
 import { Cloud } from '../shapes/Cloud';
 import { Fence } from '../shapes/Fence';
 import { Sun } from '../shapes/Sun';
 import { Tree } from '../shapes/Tree';
-import { meadowFlowers } from './meadowFlowers';
 
 const barn = (
   <>

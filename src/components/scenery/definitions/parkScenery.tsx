@@ -2,11 +2,11 @@ import { Circle, Ellipse, G, Path } from 'react-native-svg';
 
 import { palette } from '../palette';
 import type { SceneryDefinition } from '../sceneryDefinition';
+import { meadowFlowers } from './meadowFlowers';
 import { Birds } from '../shapes/Birds';
 import { Bush } from '../shapes/Bush';
 import { Cloud } from '../shapes/Cloud';
 import { Tree } from '../shapes/Tree';
-import { meadowFlowers } from './meadowFlowers';
 
 const kite = (
   <G transform="rotate(22)">

@@ -3,10 +3,10 @@ import { G, Path } from 'react-native-svg';
 
 import { palette } from '../palette';
 import type { SceneryDefinition } from '../sceneryDefinition';
+import { meadowFlowers } from './meadowFlowers';
 import { Cloud } from '../shapes/Cloud';
 import { Flower } from '../shapes/Flower';
 import { Tree } from '../shapes/Tree';
-import { meadowFlowers } from './meadowFlowers';
 
 const OUTER_RADIUS = 80;
 const BAND_WIDTH = 7;

@@ -2,9 +2,9 @@ import { Circle, Path, Rect } from 'react-native-svg';
 
 import { palette } from '../palette';
 import type { SceneryDefinition } from '../sceneryDefinition';
+import { meadowFlowers } from './meadowFlowers';
 import { Cloud } from '../shapes/Cloud';
 import { Tree } from '../shapes/Tree';
-import { meadowFlowers } from './meadowFlowers';
 
 const schoolhouse = (
   <>
