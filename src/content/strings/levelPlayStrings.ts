@@ -10,7 +10,6 @@ const hints: Readonly<Record<WriteHint, string>> = {
 
 /** Displayed text and accessibility labels of Level Play. */
 export const levelPlayStrings = {
-  back: 'Back',
   replay: 'Hear it again',
   forward: 'Continue',
   microphone: 'Say the word',

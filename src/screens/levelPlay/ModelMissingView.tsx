@@ -8,13 +8,12 @@ import { StageHeader } from './StageHeader';
 
 export const ModelMissingView = observer(function ModelMissingView(): ReactElement {
   const { handwritingModel, idlePrompt, voice } = useStores();
-  const { bytesDone, bytesTotal } = handwritingModel.status;
   return (
     <>
       <StageHeader stage="write" />
       <ModelDownloadView
         state={handwritingModel.downloadState}
-        progress={bytesTotal > 0 ? bytesDone / bytesTotal : null}
+        status={handwritingModel.status}
         offlineMessage={spokenStrings.askToConnect}
         isSpeaking={voice.isSpeaking}
         isRetryPointedAt={idlePrompt.isHandVisible}

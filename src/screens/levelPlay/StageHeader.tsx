@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ChildButton } from '../../components/ChildButton';
-import { levelPlayStrings } from '../../content/strings/levelPlayStrings';
+import { childStrings } from '../../content/strings/childStrings';
 import type { Stage } from '../../stores/levelPlay/LevelPlayStore';
 import { useStores } from '../../stores/useStores';
 import { StageIndicator } from './StageIndicator';
@@ -26,7 +26,7 @@ export function StageHeader({ stage, wordBar, trailingButton }: StageHeaderProps
       ]}
     >
       <ChildButton
-        accessibilityLabel={levelPlayStrings.back}
+        accessibilityLabel={childStrings.back}
         icon={ArrowLeftIcon}
         size={buttonSize}
         onPress={navigation.goBack}

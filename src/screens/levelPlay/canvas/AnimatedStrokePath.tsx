@@ -6,9 +6,6 @@ import { roundStrokeProps } from './canvasStyle';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
-/** Draws nothing. On iOS an empty `d` becomes nil, which is not valid path data. */
-const EMPTY_PATH_DATA = 'M0 0';
-
 interface AnimatedStrokePathProps {
   readonly testID: string;
   readonly pathData: DerivedValue<string>;
@@ -21,6 +18,6 @@ export function AnimatedStrokePath({
   pathData,
   ...pathProps
 }: AnimatedStrokePathProps): ReactElement {
-  const animatedProps = useAnimatedProps(() => ({ d: pathData.get() || EMPTY_PATH_DATA }));
+  const animatedProps = useAnimatedProps(() => ({ d: pathData.get() }));
   return <AnimatedPath {...roundStrokeProps} {...pathProps} animatedProps={animatedProps} />;
 }
