@@ -89,7 +89,8 @@ const plugins: ExpoConfig['plugins'] = [
   ],
   [
     'expo-splash-screen',
-    { image: './assets/app/splash.png', imageWidth: 200, backgroundColor: SKY_COLOR },
+    // Android crops the image to a circle of 192 dp.
+    { image: './assets/app/splash.png', imageWidth: 192, backgroundColor: SKY_COLOR },
   ],
   './plugins/withAndroidBackupRules',
   './plugins/withAndroidPhonePortraitLock',

@@ -8,6 +8,9 @@ import type { DocumentPrinter } from '../services/DocumentPrinter';
 /** iOS rejects with this code when the print dialog is dismissed. Android resolves. */
 const CANCELLATION_ERROR_CODE = 'ERR_PRINT_INCOMPLETE';
 
+/** 12 mm, in points. iOS takes its margins from this option, Android from the `@page` rule. */
+const IOS_PAGE_MARGINS_PT = { top: 34, right: 34, bottom: 34, left: 34 };
+
 export class ExpoDocumentPrinter implements DocumentPrinter {
   async loadImageDataUri(assetModuleId: number): Promise<string> {
     // In an Android release build, `Asset.fromModule` marks an image as downloaded although its
@@ -20,7 +23,7 @@ export class ExpoDocumentPrinter implements DocumentPrinter {
 
   async printHtml(html: string): Promise<void> {
     try {
-      await printAsync({ html });
+      await printAsync({ html, margins: IOS_PAGE_MARGINS_PT });
     } catch (error) {
       if (getErrorCode(error) !== CANCELLATION_ERROR_CODE) throw error;
     }
