@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
+import { formatInkPath } from './formatInkPath';
 import { colors } from './theme';
 import { getInkBounds } from '../domain/ink/getInkBounds';
 import type { Stroke } from '../domain/ink/stroke';
@@ -26,7 +27,7 @@ export function InkDrawing({ strokes, width, height }: InkDrawingProps): ReactEl
   return (
     <Svg width={width} height={height} viewBox={viewBox}>
       <Path
-        d={strokes.map(formatStrokePath).join('')}
+        d={formatInkPath(strokes)}
         fill="none"
         stroke={colors.ink}
         strokeWidth={STROKE_WIDTH}
@@ -35,9 +36,4 @@ export function InkDrawing({ strokes, width, height }: InkDrawingProps): ReactEl
       />
     </Svg>
   );
-}
-
-/** The first point is also a segment of zero length, so a stroke of one point draws a dot. */
-function formatStrokePath(stroke: Stroke): string {
-  return stroke.map(({ x, y }, index) => (index === 0 ? `M${x} ${y}l0 0` : `L${x} ${y}`)).join('');
 }

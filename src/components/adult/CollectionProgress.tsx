@@ -1,0 +1,95 @@
+import { LockKeyIcon } from 'phosphor-react-native/src/icons/LockKey';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { reportStrings } from '../../content/strings/reportStrings';
+import type { LevelCollection } from '../../domain/levels/levelCollection';
+import { CollectionIcon } from '../CollectionIcon';
+import { getCollectionTheme } from '../getCollectionTheme';
+import { Star } from '../Star';
+import { colors, radii, spacing } from '../theme';
+import { AdultText } from './AdultText';
+import { useIsLargeText } from './useIsLargeText';
+
+const TILE_SIZE = 44;
+
+interface CollectionProgressProps {
+  readonly title: string;
+  readonly collection: LevelCollection;
+  readonly completedLevelCount: number;
+  readonly starCount: number;
+  readonly isLocked: boolean;
+}
+
+/** A collection's picture, progress bar and stars. The view around it has the label. */
+export function CollectionProgress({
+  title,
+  collection,
+  completedLevelCount,
+  starCount,
+  isLocked,
+}: CollectionProgressProps): ReactElement {
+  const { accent } = getCollectionTheme(collection.id);
+  const isLargeText = useIsLargeText();
+  const completedPercent = (100 * completedLevelCount) / collection.levels.length;
+  return (
+    <View style={styles.row}>
+      {!isLargeText && (
+        <View style={[styles.tile, { backgroundColor: accent.background }]}>
+          <CollectionIcon
+            collection={collection}
+            size={collection.kind === 'list' ? TILE_SIZE : 32}
+            maxWidth={38}
+          />
+        </View>
+      )}
+      <View style={styles.middle}>
+        <View style={styles.texts}>
+          <AdultText variant="label" style={styles.title}>
+            {title}
+          </AdultText>
+          <AdultText variant="caption">
+            {reportStrings.formatFraction(completedLevelCount, collection.levels.length)}
+          </AdultText>
+        </View>
+        <View style={styles.bar}>
+          <View
+            style={[styles.bar, { width: `${completedPercent}%`, backgroundColor: accent.fill }]}
+          />
+        </View>
+      </View>
+      <View style={styles.stars}>
+        {isLocked ? (
+          <LockKeyIcon size={20} weight="fill" color={colors.secondaryText} />
+        ) : (
+          <>
+            <Star size={20} isEarned={starCount > 0} />
+            <AdultText variant="label">{starCount}</AdultText>
+          </>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  tile: {
+    width: TILE_SIZE,
+    height: TILE_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 12,
+  },
+  middle: { flex: 1, gap: spacing.xs },
+  texts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  title: { flexShrink: 1 },
+  bar: { height: 8, borderRadius: radii.pill, backgroundColor: colors.faintGuide },
+  stars: { minWidth: 44, flexDirection: 'row', alignItems: 'center', gap: 2 },
+});

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+
+import { WritingPaper } from './WritingPaper';
+import { expandInk } from '../../domain/ink/expandInk';
+import { getGuideStrokes } from '../../domain/ink/getGuideStrokes';
+import { layOutInkLine } from '../../domain/ink/layOutInkLine';
+import type { WritingSample } from '../../domain/progress/writingSample';
+
+interface SamplePaperProps {
+  readonly sample: WritingSample | undefined;
+  readonly word: string;
+  readonly height: number;
+}
+
+/** Shows `sample` on ruled paper, or the gray guide of `word` if there is no sample. */
+export function SamplePaper({ sample, word, height }: SamplePaperProps): ReactElement {
+  if (sample !== undefined) return <WritingPaper strokes={expandInk(sample.ink)} height={height} />;
+
+  const guideGlyphs = [...word].map((character) => ({
+    character,
+    strokes: character === ' ' ? [] : getGuideStrokes(character),
+  }));
+  return <WritingPaper strokes={[]} faintStrokes={layOutInkLine(guideGlyphs)} height={height} />;
+}

@@ -1,0 +1,4 @@
+/** Returns "1 star" or "2 stars". `noun` must form its plural with "s". */
+export function formatCount(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}

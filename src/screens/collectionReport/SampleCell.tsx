@@ -1,0 +1,65 @@
+import { observer } from 'mobx-react-lite';
+import { LockKeyIcon } from 'phosphor-react-native/src/icons/LockKey';
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { CELL_GAP } from './getGridLayout';
+import { cardStyle } from '../../components/adult/AdultCard';
+import { AdultText } from '../../components/adult/AdultText';
+import { pressStyles } from '../../components/adult/pressStyles';
+import { SamplePaper } from '../../components/adult/SamplePaper';
+import { StarRow } from '../../components/StarRow';
+import { colors, spacing } from '../../components/theme';
+import { reportStrings } from '../../content/strings/reportStrings';
+import type { Level } from '../../domain/levels/level';
+import type { CollectionStore } from '../../stores/CollectionStore';
+import { useStores } from '../../stores/useStores';
+
+interface SampleCellProps {
+  readonly level: Level;
+  readonly collection: CollectionStore;
+  readonly width: number;
+}
+
+/** A level's most recent writing and its stars. It opens the level's report. */
+export const SampleCell = observer(function SampleCell({
+  level,
+  collection,
+  width,
+}: SampleCellProps): ReactElement {
+  const { navigation, progress } = useStores();
+  const isLocked = !collection.isPlayable(level);
+  const starCount = progress.getStarCount(level.id);
+  const sample = progress.readLatestSample(level.id) ?? progress.readFirstSample(level.id);
+  return (
+    <Pressable
+      role="button"
+      accessibilityLabel={`${reportStrings.formatLevelName(level)}, ${describeStatus(starCount, isLocked)}`}
+      onPress={() => navigation.openAdultScreen({ name: 'LevelReport', level })}
+      style={({ pressed }) => [cardStyle, styles.cell, { width }, pressed && pressStyles.pressed]}
+    >
+      <SamplePaper sample={sample} word={level.word} height={80} />
+      <View style={styles.caption}>
+        <AdultText variant="label" numberOfLines={1} style={styles.word}>
+          {level.word}
+        </AdultText>
+        {isLocked ? (
+          <LockKeyIcon size={16} weight="fill" color={colors.secondaryText} />
+        ) : (
+          <StarRow starCount={starCount} starSize={15} />
+        )}
+      </View>
+    </Pressable>
+  );
+});
+
+function describeStatus(starCount: number, isLocked: boolean): string {
+  if (isLocked) return reportStrings.locked;
+  return starCount === 0 ? reportStrings.notPlayed : reportStrings.formatStarCount(starCount);
+}
+
+const styles = StyleSheet.create({
+  cell: { marginBottom: CELL_GAP, padding: 6 },
+  caption: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, padding: 6 },
+  word: { flex: 1, fontSize: 14 },
+});

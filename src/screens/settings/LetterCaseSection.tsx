@@ -1,0 +1,37 @@
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+
+import { RadioCard } from './RadioCard';
+import { RadioGroup } from './RadioGroup';
+import { GlyphText } from '../../components/GlyphText';
+import { colors } from '../../components/theme';
+import { settingsStrings } from '../../content/strings/settingsStrings';
+import type { LetterCase } from '../../domain/settings/settings';
+import { useStores } from '../../stores/useStores';
+
+const letterCases: readonly LetterCase[] = ['automatic', 'upper', 'lower'];
+const strings = settingsStrings.letterCase;
+
+export const LetterCaseSection = observer(function LetterCaseSection(): ReactElement {
+  const { settings } = useStores();
+  const selectedCase = settings.values.letterCase;
+  return (
+    <RadioGroup title={strings.title} caption={strings[selectedCase].caption}>
+      {letterCases.map((letterCase) => (
+        <RadioCard
+          key={letterCase}
+          label={strings[letterCase].label}
+          isChecked={selectedCase === letterCase}
+          onPress={() => settings.updateSettings({ letterCase })}
+        >
+          <GlyphText
+            text={strings[letterCase].sample}
+            maxWidth={72}
+            maxHeight={36}
+            color={colors.ink}
+          />
+        </RadioCard>
+      ))}
+    </RadioGroup>
+  );
+});

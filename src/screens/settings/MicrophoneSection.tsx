@@ -1,0 +1,65 @@
+import { observer } from 'mobx-react-lite';
+import { CloudArrowDownIcon } from 'phosphor-react-native/src/icons/CloudArrowDown';
+import { MicrophoneIcon } from 'phosphor-react-native/src/icons/Microphone';
+import { MicrophoneSlashIcon } from 'phosphor-react-native/src/icons/MicrophoneSlash';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { PREVIEW_SIZE, SwitchRow } from './SwitchRow';
+import { AdultButton } from '../../components/adult/AdultButton';
+import { IconDisc } from '../../components/adult/IconDisc';
+import { MediaRow } from '../../components/adult/MediaRow';
+import { Section } from '../../components/adult/Section';
+import { SystemSettingsButton } from '../../components/adult/SystemSettingsButton';
+import { Mascot } from '../../components/mascot/Mascot';
+import { accents, colors } from '../../components/theme';
+import { microphoneStrings } from '../../content/strings/microphoneStrings';
+import { settingsStrings } from '../../content/strings/settingsStrings';
+import { useStores } from '../../stores/useStores';
+
+const statusIcons = {
+  notAsked: { icon: MicrophoneIcon, accent: accents.violet },
+  on: { icon: MicrophoneIcon, accent: accents.green },
+  off: { icon: MicrophoneSlashIcon, accent: accents.amber },
+  speechPackMissing: { icon: CloudArrowDownIcon, accent: accents.blue },
+  unsupported: { icon: MicrophoneSlashIcon, accent: accents.coral },
+} as const;
+
+export const MicrophoneSection = observer(function MicrophoneSection(): ReactElement {
+  const { externalLinks, microphone, navigation, settings } = useStores();
+  const { isSpeakingEnabled } = settings.values;
+  const { status } = microphone;
+  return (
+    <Section title={settingsStrings.microphoneTitle}>
+      <SwitchRow
+        {...settingsStrings.speaking}
+        isOn={isSpeakingEnabled}
+        onChange={(isOn) => settings.updateSettings({ isSpeakingEnabled: isOn })}
+      >
+        <Mascot pose={isSpeakingEnabled ? 'listening' : 'writing'} size={PREVIEW_SIZE} />
+      </SwitchRow>
+      <View style={styles.divider} />
+      <MediaRow
+        media={<IconDisc {...statusIcons[status]} />}
+        {...microphoneStrings.statuses[status]}
+      />
+      {(status === 'notAsked' || status === 'speechPackMissing') && (
+        <AdultButton
+          variant="secondary"
+          label={status === 'notAsked' ? microphoneStrings.setUp : microphoneStrings.getSpeechPack}
+          onPress={() => navigation.openAdultScreen({ name: 'MicrophoneSetup' })}
+        />
+      )}
+      {(status === 'on' || status === 'off') && (
+        <SystemSettingsButton
+          hasFailed={externalLinks.failedLinkName === 'systemSettings'}
+          onPress={externalLinks.requestSystemSettings}
+        />
+      )}
+    </Section>
+  );
+});
+
+const styles = StyleSheet.create({
+  divider: { height: 1, backgroundColor: colors.border },
+});

@@ -1,0 +1,81 @@
+import Slider from '@react-native-community/slider';
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { AdultText } from '../../components/adult/AdultText';
+import { pressStyles } from '../../components/adult/pressStyles';
+import { Section } from '../../components/adult/Section';
+import { Picture } from '../../components/Picture';
+import { colors, controlSizes, spacing } from '../../components/theme';
+import { settingsStrings } from '../../content/strings/settingsStrings';
+import { spokenStrings } from '../../content/strings/spokenStrings';
+import type { SpeechRate } from '../../domain/settings/settings';
+import { useStores } from '../../stores/useStores';
+
+const sliderValues: Readonly<Record<SpeechRate, number>> = { slow: 1, normal: 2 };
+const strings = settingsStrings.speechRate;
+
+export const SpeechRateSection = observer(function SpeechRateSection(): ReactElement {
+  const { settings, voice } = useStores();
+  const selectedRate = settings.values.speechRate;
+
+  const selectRate = (speechRate: SpeechRate): void => {
+    settings.updateSettings({ speechRate });
+    void voice.speakUtterances([spokenStrings.speechRateSample]);
+  };
+
+  const selectSliderValue = (value: number): void => {
+    const speechRate = value === sliderValues.slow ? 'slow' : 'normal';
+    // A drag reports the same step many times.
+    if (speechRate !== settings.values.speechRate) selectRate(speechRate);
+  };
+
+  const renderEnd = (speechRate: SpeechRate, pictureName: string): ReactElement => (
+    <Pressable
+      role="radio"
+      accessibilityLabel={strings[speechRate]}
+      aria-checked={speechRate === selectedRate}
+      onPress={() => selectRate(speechRate)}
+      style={({ pressed }) => [styles.end, pressed && pressStyles.pressed]}
+    >
+      <Picture name={pictureName} size={40} />
+      <AdultText
+        variant="label"
+        color={speechRate === selectedRate ? colors.adultPrimary : colors.secondaryText}
+      >
+        {strings[speechRate]}
+      </AdultText>
+    </Pressable>
+  );
+
+  return (
+    <Section title={strings.title}>
+      <View style={styles.row}>
+        {renderEnd('slow', 'snail')}
+        <Slider
+          accessibilityLabel={strings.title}
+          aria-valuetext={strings[selectedRate]}
+          minimumValue={sliderValues.slow}
+          maximumValue={sliderValues.normal}
+          step={1}
+          value={sliderValues[selectedRate]}
+          onValueChange={selectSliderValue}
+          tapToSeek
+          thumbSize={28}
+          thumbTintColor={colors.adultPrimary}
+          minimumTrackTintColor={colors.adultPrimary}
+          maximumTrackTintColor={colors.surfaceEdge}
+          style={styles.slider}
+        />
+        {renderEnd('normal', 'rabbit')}
+      </View>
+    </Section>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.sm },
+  end: { minWidth: 56, alignItems: 'center' },
+  slider: { flex: 1, height: controlSizes.adult },
+});
