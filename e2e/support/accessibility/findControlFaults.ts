@@ -1,5 +1,6 @@
 import type { ViewportSize } from '@playwright/test';
 
+import { childStrings } from '../../../src/content/strings/childStrings';
 import type { AppState } from '../appState';
 import type { Bounds, ControlMeasurement } from './measureControls';
 
@@ -11,8 +12,7 @@ const MIN_MAIN_ACTION_SIZE = 96;
 /** Absorbs subpixel rounding. */
 const TOLERANCE = 0.5;
 
-const ADULT_CONTROL_LABEL = /^(for )?(grown-ups?|parents)/i;
-const GRID_ITEM_LABEL = /\b(stars?|locked)\b/i;
+const GRID_ITEM_LABEL = /, (\d+ stars?|locked)/;
 
 /** Describes each way in which `controls` miss the requirements for touch targets. */
 export function findControlFaults(
@@ -47,7 +47,7 @@ export function findControlFaults(
 }
 
 function getMinSize(label: string, audience: AppState['audience']): number {
-  if (audience === 'adult' || ADULT_CONTROL_LABEL.test(label)) return MIN_ADULT_SIZE;
+  if (audience === 'adult' || label === childStrings.grownUps) return MIN_ADULT_SIZE;
   return GRID_ITEM_LABEL.test(label) ? MIN_MAIN_ACTION_SIZE : MIN_CHILD_SIZE;
 }
 
