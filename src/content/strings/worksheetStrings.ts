@@ -6,7 +6,6 @@ export const worksheetStrings = {
     `${selectedCount} of ${levelCount} selected`,
   selectAll: 'Select all',
   selectNone: 'Select none',
-  lockedTitle: 'These sheets are in the full version',
   lockedLevels: (levelCount: number): string =>
     `${levelCount} levels are locked. The full version lets you play and print them.`,
   seeFullVersion: 'See the full version',

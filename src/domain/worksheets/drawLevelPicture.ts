@@ -9,7 +9,8 @@ const MAX_COLUMN_COUNT = 5;
 const MIN_TEN_FRAME_COUNT = 10;
 const INITIAL_SCALE = 0.46;
 
-const PAINT_DROP_PATH = 'M50 6C60 24 81 42 81 63A31 31 0 0 1 19 63C19 42 40 24 50 6Z';
+const CRAYON_PATH = 'M47 -2H53L61 20H64V96Q64 100 60 100H40Q36 100 36 96V20H39Z';
+const CRAYON_WRAPPER_PATH = 'M36 29H64M36 34H64M36 86H64M36 91H64M50 44A7 16 0 0 0 50 76A7 16 0 0 0 50 44';
 const TILE_PATH =
   'M30 10H70A20 20 0 0 1 90 30V70A20 20 0 0 1 70 90H30A20 20 0 0 1 10 70V30A20 20 0 0 1 30 10Z';
 
@@ -23,7 +24,7 @@ export function drawLevelPicture(level: Level): Drawing {
     case 'number':
       return { ...emptyDrawing, imageFrames: layOutImageGrid(Number(level.word)) };
     case 'color':
-      return { ...emptyDrawing, paths: [drawPaintDrop(level.pictureAsset)] };
+      return { ...emptyDrawing, paths: drawCrayon(level.pictureAsset) };
     case 'custom':
       return { ...emptyDrawing, paths: drawLetterTile(level.word.charAt(0).toUpperCase()) };
   }
@@ -41,9 +42,14 @@ function layOutImageGrid(imageCount: number): ImageFrame[] {
   }));
 }
 
-/** The outline keeps a white drop visible on paper. */
-function drawPaintDrop(fill: string): DrawingPath {
-  return { d: PAINT_DROP_PATH, fill, stroke: worksheetPalette.secondaryText, strokeWidth: 1.2 };
+/** The outline keeps a white crayon visible on paper. */
+function drawCrayon(fill: string): DrawingPath[] {
+  const outline = {
+    transform: `rotate(40 ${SIDE / 2} ${SIDE / 2})`,
+    stroke: worksheetPalette.secondaryText,
+    strokeWidth: 1.4,
+  };
+  return [{ ...outline, d: CRAYON_PATH, fill }, { ...outline, d: CRAYON_WRAPPER_PATH }];
 }
 
 function drawLetterTile(initial: string): DrawingPath[] {

@@ -1,7 +1,6 @@
 import type { Drawing, DrawingPath } from './drawing';
 import { worksheetPalette } from './worksheetPalette';
 import { getGuideStrokes } from '../ink/getGuideStrokes';
-import { getInkLength } from '../ink/getInkLength';
 import { getGlyph, RULED_LINES } from '../ink/glyphTable';
 import { createStrokeStart } from '../ink/strokeStart';
 
@@ -14,11 +13,9 @@ const REPEAT_GAP = 84;
 const TRACING_LINE_TOP = 12;
 const EMPTY_LINE_TOP = 182;
 const HEIGHT = 316;
-/** A shorter stroke, such as the dot of i, has no direction to show. */
-const MIN_ARROW_STROKE_LENGTH = 20;
 
 const START_DOT_PATH = 'M-4.5 0a4.5 4.5 0 1 0 9 0a4.5 4.5 0 1 0 -9 0';
-const ARROW_PATH = 'M0 0H14M19 0L13 -3.5V3.5Z';
+const ARROW_PATH = 'M0 0H16M23 0L16 -4V4Z';
 
 /**
  * Draws `text` in dots on a ruled line, as many times as it fits, above an empty ruled line.
@@ -31,11 +28,11 @@ export function drawTracingLines(text: string): Drawing {
 
   const paths = [TRACING_LINE_TOP, EMPTY_LINE_TOP].flatMap((top) => drawRuledLines(top, width));
   for (let repeatIndex = 0; repeatIndex < repeatCount; repeatIndex++) {
+    const markerPath = repeatIndex === 0 ? START_DOT_PATH + ARROW_PATH : START_DOT_PATH;
     let x = SIDE_MARGIN + repeatIndex * (textWidth + REPEAT_GAP);
     for (const character of text) {
       if (character !== ' ') {
-        paths.push(drawDottedGlyph(character, x));
-        paths.push(...drawStartMarkers(character, x, { hasArrows: repeatIndex === 0 }));
+        paths.push(drawDottedGlyph(character, x), drawStartMarker(character, x, markerPath));
       }
       x += getAdvance(character);
     }
@@ -70,21 +67,16 @@ function drawDottedGlyph(character: string, x: number): DrawingPath {
   };
 }
 
-function drawStartMarkers(
-  character: string,
-  x: number,
-  { hasArrows }: { readonly hasArrows: boolean },
-): DrawingPath[] {
-  return getGuideStrokes(character).map((stroke) => {
-    const start = createStrokeStart(stroke);
-    const hasArrow = hasArrows && getInkLength([stroke]) >= MIN_ARROW_STROKE_LENGTH;
-    const position = `${x + start.x} ${TRACING_LINE_TOP + start.y}`;
-    return {
-      d: hasArrow ? START_DOT_PATH + ARROW_PATH : START_DOT_PATH,
-      transform: `translate(${position}) rotate(${Math.round(start.angleDegrees)})`,
-      fill: worksheetPalette.startMarker,
-      stroke: worksheetPalette.startMarker,
-      strokeWidth: 2,
-    };
-  });
+/** Marks only the first stroke: at this size a marker on every stroke hides a small letter. */
+function drawStartMarker(character: string, x: number, d: string): DrawingPath {
+  const [firstStroke = []] = getGuideStrokes(character);
+  const start = createStrokeStart(firstStroke);
+  const position = `${x + start.x} ${TRACING_LINE_TOP + start.y}`;
+  return {
+    d,
+    transform: `translate(${position}) rotate(${Math.round(start.angleDegrees)})`,
+    fill: worksheetPalette.startMarker,
+    stroke: worksheetPalette.startMarker,
+    strokeWidth: 2,
+  };
 }
