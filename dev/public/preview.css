@@ -25,6 +25,20 @@ html {
   user-select: none;
 }
 
+/* As on a phone, a multiline input is as tall as its text, and an input draws its own focus. */
+#root textarea {
+  field-sizing: content;
+}
+
+#root :is(input, textarea) {
+  outline: none;
+}
+
+/* Without this, the browser takes a touch on a word's drag handle as the start of a scroll. */
+#root [aria-label^='Reorder'] {
+  touch-action: none;
+}
+
 #phone,
 [data-layout='framed'] #root,
 :is([data-layout='app'], [data-layout='phone']) #panel {

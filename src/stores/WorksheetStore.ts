@@ -4,7 +4,6 @@ import type { CollectionStore } from './CollectionStore';
 import { makeStoreObservable } from './makeStoreObservable';
 import type { NavigationStore } from './navigation/NavigationStore';
 import type { SettingsStore } from './SettingsStore';
-import { getPicture } from '../content/pictures';
 import { worksheetStrings } from '../content/strings/worksheetStrings';
 import type { Level } from '../domain/levels/level';
 import { createWorksheetRow } from '../domain/worksheets/createWorksheetRow';
@@ -14,6 +13,9 @@ import type { DocumentPrinter } from '../services/DocumentPrinter';
 export const PREPARATION_TIMEOUT_MS = 15_000;
 
 type WorksheetStatus = 'idle' | 'preparing' | 'failed';
+
+/** Returns a picture's asset module id. A store that imported pictures would not load in Node. */
+type PictureLookup = (pictureName: string) => number;
 
 /** The only holder of `DocumentPrinter`. Each print asks its own gate question. */
 export class WorksheetStore {
@@ -29,10 +31,16 @@ export class WorksheetStore {
   }
 
   /** Prints the playable levels of `collection` that are in `levelIds`, in the collection's order. */
-  requestPrint(collection: CollectionStore, levelIds: ReadonlySet<string>): void {
+  requestPrint(
+    collection: CollectionStore,
+    levelIds: ReadonlySet<string>,
+    getPicture: PictureLookup,
+  ): void {
     const levels = collection.playableLevels.filter((level) => levelIds.has(level.id));
     if (levels.length === 0 || this.status === 'preparing') return;
-    this.navigation.openGate(() => void this.printLevels(collection.content.name, levels));
+    this.navigation.openGate(
+      () => void this.printLevels(collection.content.name, levels, getPicture),
+    );
   }
 
   /** Abandons a sheet that is being prepared, and clears a failure. */
@@ -41,11 +49,15 @@ export class WorksheetStore {
     this.status = 'idle';
   }
 
-  private async printLevels(title: string, levels: readonly Level[]): Promise<void> {
+  private async printLevels(
+    title: string,
+    levels: readonly Level[],
+    getPicture: PictureLookup,
+  ): Promise<void> {
     const signal = this.scope.startTask();
     this.setStatus('preparing');
     const html = await resolveOrFallback(
-      this.prepareHtml(title, levels),
+      this.prepareHtml(title, levels, getPicture),
       PREPARATION_TIMEOUT_MS,
       null,
     );
@@ -61,7 +73,11 @@ export class WorksheetStore {
     }
   }
 
-  private async prepareHtml(title: string, levels: readonly Level[]): Promise<string> {
+  private async prepareHtml(
+    title: string,
+    levels: readonly Level[],
+    getPicture: PictureLookup,
+  ): Promise<string> {
     const rows = levels.map((level) => createWorksheetRow(level, this.settings.values.letterCase));
     const imageDataUris = await Promise.all(
       rows.map(async ({ pictureName }) =>

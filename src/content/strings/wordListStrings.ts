@@ -1,15 +1,10 @@
+import { formatCount } from './formatCount';
 import type { ListFormMessages } from '../../domain/wordLists/createListFormSchema';
 import {
   MAX_HINT_LENGTH,
-  MAX_NAME_LENGTH,
   MAX_PASTE_LENGTH,
   MAX_WORD_COUNT,
-  MAX_WORD_LENGTH,
 } from '../../domain/wordLists/wordListLimits';
-
-function formatWordCount(wordCount: number): string {
-  return wordCount === 1 ? '1 word' : `${wordCount} words`;
-}
 
 const wordCountLimit = `A list holds up to ${MAX_WORD_COUNT} words.`;
 
@@ -20,14 +15,14 @@ export const wordListsStrings = {
   emptyMessage:
     'Family names, pets or this week’s spelling words. Each one becomes a level to hear, say and write.',
   create: 'New word list',
-  summary: (completedCount: number, wordCount: number): string =>
-    `${formatWordCount(wordCount)} · ${completedCount} done`,
+  formatSummary: (completedCount: number, wordCount: number): string =>
+    `${formatCount(wordCount, 'word')} · ${completedCount} done`,
   edit: 'Edit',
-  editLabel: (listName: string): string => `Edit ${listName}`,
+  formatEditLabel: (listName: string): string => `Edit ${listName}`,
   print: 'Print',
-  printLabel: (listName: string): string => `Print ${listName}`,
-  deleteLabel: (listName: string): string => `Delete ${listName}`,
-  deleteTitle: (listName: string): string => `Delete “${listName}”?`,
+  formatPrintLabel: (listName: string): string => `Print ${listName}`,
+  formatDeleteLabel: (listName: string): string => `Delete ${listName}`,
+  formatDeleteTitle: (listName: string): string => `Delete “${listName}”?`,
   deleteMessage: 'Its words, stars and saved handwriting are deleted too. This can’t be undone.',
   deleteConfirm: 'Delete list',
 } as const;
@@ -38,23 +33,23 @@ export const editorStrings = {
   name: 'List name',
   namePlaceholder: 'Family, Pets, Week 1…',
   words: 'Words',
-  wordCount: (wordCount: number): string => `${wordCount} of ${MAX_WORD_COUNT}`,
-  wordLabel: (position: number): string => `Word ${position}`,
+  formatWordCount: (wordCount: number): string => `${wordCount} of ${MAX_WORD_COUNT}`,
+  formatWordLabel: (position: number): string => `Word ${position}`,
   wordPlaceholder: 'Type a word',
-  hearLabel: (position: number): string => `Hear word ${position}`,
-  deleteLabel: (position: number): string => `Delete word ${position}`,
-  reorderLabel: (position: number): string => `Reorder word ${position}`,
+  formatHearLabel: (position: number): string => `Hear word ${position}`,
+  formatDeleteLabel: (position: number): string => `Delete word ${position}`,
+  formatReorderLabel: (position: number): string => `Reorder word ${position}`,
   moveUp: 'Move up',
   moveDown: 'Move down',
-  moved: (position: number): string => `Moved to position ${position}`,
+  formatMoveAnnouncement: (position: number): string => `Moved to position ${position}`,
   addHint: '+ Change how it sounds',
-  addHintLabel: (position: number): string => `Change how word ${position} sounds`,
+  formatAddHintLabel: (position: number): string => `Change how word ${position} sounds`,
   hint: 'Sounds like',
-  hintLabel: (position: number): string => `Word ${position} sounds like`,
+  formatHintLabel: (position: number): string => `Word ${position} sounds like`,
   hintPlaceholder: 'Spell the sound',
-  hintSummary: (hint: string): string => `Sounds like “${hint}”`,
+  formatHintSummary: (hint: string): string => `Sounds like “${hint}”`,
   hintHelp: `Such as “neev” for Niamh. Up to ${MAX_HINT_LENGTH} characters.`,
-  suggestion: (spelling: string): string => `Use “${spelling}”`,
+  formatSuggestion: (spelling: string): string => `Use “${spelling}”`,
   addWord: 'Add a word',
   listFull: `${wordCountLimit} Start another list for more.`,
   save: 'Save',
@@ -72,25 +67,23 @@ export const pasteStrings = {
   fieldLabel: 'Words to add',
   placeholder: '1. cat\n2. dog\n3. ice cream',
   found: 'Words found',
-  add: (wordCount: number): string =>
-    wordCount === 0 ? 'Add words' : `Add ${formatWordCount(wordCount)}`,
+  formatAddLabel: (wordCount: number): string =>
+    wordCount === 0 ? 'Add words' : `Add ${formatCount(wordCount, 'word')}`,
   tooLong: `You can paste up to ${MAX_PASTE_LENGTH.toLocaleString('en-US')} characters. Copy only the words.`,
-  tooManyWords: (excessCount: number): string =>
-    `${wordCountLimit} Take out ${formatWordCount(excessCount)} to add the rest.`,
+  formatTooManyWords: (excessCount: number): string =>
+    `${wordCountLimit} Take out ${formatCount(excessCount, 'word')} to add the rest.`,
 } as const;
 
 export const listFormMessages: ListFormMessages = {
   nameMissing: 'Give the list a name.',
-  nameTooLong: (length) => `Use up to ${MAX_NAME_LENGTH} characters. This has ${length}.`,
+  formatTooLong: (length, maxLength) => `Use up to ${maxLength} characters. This has ${length}.`,
   nameTaken: 'You already have a list with this name.',
   noWords: 'Add at least one word.',
   tooManyWords: wordCountLimit,
   wordMissing: 'Type the word, or delete this row.',
-  wordTooLong: (length) => `Use up to ${MAX_WORD_LENGTH} characters. This has ${length}.`,
   wordRepeated: 'This word is already in the list.',
-  invalidCharacter: (character) =>
+  formatInvalidCharacter: (character) =>
     character.toLowerCase() === character.toUpperCase()
       ? `Use letters only. Take out the “${character}”.`
       : `Use the letters A to Z. Replace the “${character}”.`,
-  hintTooLong: (length) => `Use up to ${MAX_HINT_LENGTH} characters. This has ${length}.`,
 };

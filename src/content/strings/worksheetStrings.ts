@@ -1,12 +1,12 @@
 export const worksheetStrings = {
   title: 'Tracing sheets',
-  previewLabel: (text: string): string => `Preview of the row for ${text}`,
+  formatPreviewLabel: (text: string): string => `Preview of the row for ${text}`,
   previewCaption: 'Each level gets a row like this. Fits US Letter and A4.',
-  selectedCount: (selectedCount: number, levelCount: number): string =>
+  formatSelectedCount: (selectedCount: number, levelCount: number): string =>
     `${selectedCount} of ${levelCount} selected`,
   selectAll: 'Select all',
   selectNone: 'Select none',
-  lockedLevels: (levelCount: number): string =>
+  formatLockedLevels: (levelCount: number): string =>
     `${levelCount} levels are locked. The full version lets you play and print them.`,
   seeFullVersion: 'See the full version',
   print: 'Print',

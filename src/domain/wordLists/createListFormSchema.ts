@@ -12,15 +12,13 @@ import {
 
 export interface ListFormMessages {
   readonly nameMissing: string;
-  readonly nameTooLong: (length: number) => string;
+  readonly formatTooLong: (length: number, maxLength: number) => string;
   readonly nameTaken: string;
   readonly noWords: string;
   readonly tooManyWords: string;
   readonly wordMissing: string;
-  readonly wordTooLong: (length: number) => string;
   readonly wordRepeated: string;
-  readonly invalidCharacter: (character: string) => string;
-  readonly hintTooLong: (length: number) => string;
+  readonly formatInvalidCharacter: (character: string) => string;
 }
 
 /** The rules of a custom list. A field has at most one issue. */
@@ -63,7 +61,7 @@ function findNameError(
   const key = getComparisonKey(name);
   const { length } = [...name.trim()];
   if (key === '') return messages.nameMissing;
-  if (length > MAX_NAME_LENGTH) return messages.nameTooLong(length);
+  if (length > MAX_NAME_LENGTH) return messages.formatTooLong(length, MAX_NAME_LENGTH);
   return takenNameKeys.has(key) ? messages.nameTaken : null;
 }
 
@@ -75,13 +73,13 @@ function findWordError(
   const word = normalizeWord(row.text);
   const invalidCharacter = findInvalidCharacter(word);
   if (word === '') return messages.wordMissing;
-  if (invalidCharacter !== undefined) return messages.invalidCharacter(invalidCharacter);
-  if (word.length > MAX_WORD_LENGTH) return messages.wordTooLong(word.length);
+  if (invalidCharacter !== undefined) return messages.formatInvalidCharacter(invalidCharacter);
+  if (word.length > MAX_WORD_LENGTH) return messages.formatTooLong(word.length, MAX_WORD_LENGTH);
   if (earlierWordKeys.has(getComparisonKey(word))) return messages.wordRepeated;
   return earlierWordKeys.size >= MAX_WORD_COUNT ? messages.tooManyWords : null;
 }
 
 function findHintError(row: WordRow, messages: ListFormMessages): string | null {
   const { length } = [...normalizeWord(row.hint)];
-  return length > MAX_HINT_LENGTH ? messages.hintTooLong(length) : null;
+  return length > MAX_HINT_LENGTH ? messages.formatTooLong(length, MAX_HINT_LENGTH) : null;
 }

@@ -10,7 +10,8 @@ const MIN_TEN_FRAME_COUNT = 10;
 const INITIAL_SCALE = 0.46;
 
 const CRAYON_PATH = 'M47 -2H53L61 20H64V96Q64 100 60 100H40Q36 100 36 96V20H39Z';
-const CRAYON_WRAPPER_PATH = 'M36 29H64M36 34H64M36 86H64M36 91H64M50 44A7 16 0 0 0 50 76A7 16 0 0 0 50 44';
+const CRAYON_WRAPPER_PATH =
+  'M36 29H64M36 34H64M36 86H64M36 91H64M50 44A7 16 0 0 0 50 76A7 16 0 0 0 50 44';
 const TILE_PATH =
   'M30 10H70A20 20 0 0 1 90 30V70A20 20 0 0 1 70 90H30A20 20 0 0 1 10 70V30A20 20 0 0 1 30 10Z';
 
@@ -49,7 +50,10 @@ function drawCrayon(fill: string): DrawingPath[] {
     stroke: worksheetPalette.secondaryText,
     strokeWidth: 1.4,
   };
-  return [{ ...outline, d: CRAYON_PATH, fill }, { ...outline, d: CRAYON_WRAPPER_PATH }];
+  return [
+    { ...outline, d: CRAYON_PATH, fill },
+    { ...outline, d: CRAYON_WRAPPER_PATH },
+  ];
 }
 
 function drawLetterTile(initial: string): DrawingPath[] {

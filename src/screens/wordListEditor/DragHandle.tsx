@@ -21,7 +21,7 @@ export function DragHandle({ index, onDragStart, onMove }: DragHandleProps): Rea
   return (
     <Pressable
       role="button"
-      accessibilityLabel={editorStrings.reorderLabel(index + 1)}
+      accessibilityLabel={editorStrings.formatReorderLabel(index + 1)}
       accessibilityActions={accessibilityActions}
       onAccessibilityAction={({ nativeEvent }) =>
         onMove(index, nativeEvent.actionName === 'moveUp' ? index - 1 : index + 1)

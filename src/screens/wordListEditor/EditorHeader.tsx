@@ -40,7 +40,7 @@ export function EditorHeader({
         onSubmitEditing={onNameSubmit}
       />
       {errorMessage !== undefined && <FieldError message={errorMessage} />}
-      <SectionTitle title={editorStrings.words} detail={editorStrings.wordCount(wordCount)} />
+      <SectionTitle title={editorStrings.words} detail={editorStrings.formatWordCount(wordCount)} />
     </View>
   );
 }

@@ -25,11 +25,11 @@ export function HintField({ control, index, onFocus }: HintFieldProps): ReactEle
   const hint = normalizeWord(field.value);
 
   if (!isEditing && errorMessage === undefined) {
-    const summary = hint === '' ? undefined : editorStrings.hintSummary(hint);
+    const summary = hint === '' ? undefined : editorStrings.formatHintSummary(hint);
     return (
       <Pressable
         role="button"
-        accessibilityLabel={editorStrings.addHintLabel(index + 1)}
+        accessibilityLabel={editorStrings.formatAddHintLabel(index + 1)}
         accessibilityHint={summary}
         onPress={() => setIsEditing(true)}
         style={({ pressed }) => [styles.summary, pressed && pressStyles.pressed]}
@@ -51,7 +51,7 @@ export function HintField({ control, index, onFocus }: HintFieldProps): ReactEle
       </AdultText>
       <FormField
         name={field.name}
-        accessibilityLabel={editorStrings.hintLabel(index + 1)}
+        accessibilityLabel={editorStrings.formatHintLabel(index + 1)}
         placeholder={editorStrings.hintPlaceholder}
         value={field.value}
         errorMessage={errorMessage}

@@ -38,7 +38,7 @@ export function PasteView({
     <>
       {errorMessage !== undefined && <NoticeBanner tone="error" message={errorMessage} />}
       <AdultButton
-        label={pasteStrings.add(entries.length)}
+        label={pasteStrings.formatAddLabel(entries.length)}
         isDisabled={entries.length === 0}
         onPress={() => onAdd(entries)}
       />
@@ -85,7 +85,7 @@ function getErrorMessage(result: PasteResult): string | undefined {
     case 'tooLong':
       return pasteStrings.tooLong;
     case 'tooManyWords':
-      return pasteStrings.tooManyWords(result.excessCount);
+      return pasteStrings.formatTooManyWords(result.excessCount);
   }
 }
 

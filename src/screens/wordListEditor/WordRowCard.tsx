@@ -52,7 +52,7 @@ export const WordRowCard = memo(function WordRowCard({
         <DragHandle index={index} onDragStart={onDragStart} onMove={rowActions.moveRow} />
         <FormField
           name={`rows.${index}.text`}
-          accessibilityLabel={editorStrings.wordLabel(index + 1)}
+          accessibilityLabel={editorStrings.formatWordLabel(index + 1)}
           placeholder={editorStrings.wordPlaceholder}
           value={text}
           errorMessage={errorMessage}
@@ -71,14 +71,14 @@ export const WordRowCard = memo(function WordRowCard({
           icon={SpeakerHighIcon}
           iconWeight="fill"
           color={colors.adultPrimary}
-          accessibilityLabel={editorStrings.hearLabel(index + 1)}
+          accessibilityLabel={editorStrings.formatHearLabel(index + 1)}
           isDisabled={text.trim() === ''}
           onPress={speakWord}
         />
         <IconButton
           icon={TrashIcon}
           color={colors.secondaryText}
-          accessibilityLabel={editorStrings.deleteLabel(index + 1)}
+          accessibilityLabel={editorStrings.formatDeleteLabel(index + 1)}
           onPress={() => rowActions.deleteRow(index)}
         />
       </View>
@@ -89,7 +89,7 @@ export const WordRowCard = memo(function WordRowCard({
             {spelling !== null && (
               <AdultButton
                 variant="secondary"
-                label={editorStrings.suggestion(spelling)}
+                label={editorStrings.formatSuggestion(spelling)}
                 onPress={() => applySpelling(spelling)}
               />
             )}

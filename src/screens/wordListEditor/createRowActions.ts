@@ -85,7 +85,7 @@ export function createRowActions(dependencies: RowActionDependencies): RowAction
       if (toIndex === fromIndex || toIndex < 0 || toIndex >= getValues('rows').length) return;
       scroller.clearTarget();
       move(fromIndex, toIndex);
-      AccessibilityInfo.announceForAccessibility(editorStrings.moved(toIndex + 1));
+      AccessibilityInfo.announceForAccessibility(editorStrings.formatMoveAnnouncement(toIndex + 1));
     },
     pasteIntoRow: (index, text) => {
       const otherRows = getValues('rows').filter((_, rowIndex) => rowIndex !== index);

@@ -37,7 +37,7 @@ export const WordListCard = observer(function WordListCard({
             {name}
           </AdultText>
           <AdultText variant="caption">
-            {wordListsStrings.summary(list.completedLevelCount, levels.length)}
+            {wordListsStrings.formatSummary(list.completedLevelCount, levels.length)}
           </AdultText>
         </View>
       </View>
@@ -48,21 +48,21 @@ export const WordListCard = observer(function WordListCard({
             variant="secondary"
             icon={PencilSimpleIcon}
             label={wordListsStrings.edit}
-            accessibilityLabel={wordListsStrings.editLabel(name)}
+            accessibilityLabel={wordListsStrings.formatEditLabel(name)}
             onPress={onEdit}
           />
           <AdultButton
             variant="secondary"
             icon={PrinterIcon}
             label={wordListsStrings.print}
-            accessibilityLabel={wordListsStrings.printLabel(name)}
+            accessibilityLabel={wordListsStrings.formatPrintLabel(name)}
             onPress={onPrint}
           />
         </View>
         <IconButton
           icon={TrashIcon}
           color={colors.secondaryText}
-          accessibilityLabel={wordListsStrings.deleteLabel(name)}
+          accessibilityLabel={wordListsStrings.formatDeleteLabel(name)}
           onPress={onDelete}
         />
       </View>

@@ -61,7 +61,7 @@ export const WordListsScreen = observer(function WordListsScreen(): ReactElement
       )}
       {listToDelete !== null && (
         <ConfirmationDialog
-          title={wordListsStrings.deleteTitle(listToDelete.name)}
+          title={wordListsStrings.formatDeleteTitle(listToDelete.name)}
           message={wordListsStrings.deleteMessage}
           confirmLabel={wordListsStrings.deleteConfirm}
           onConfirm={() => {

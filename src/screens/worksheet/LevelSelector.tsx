@@ -38,7 +38,7 @@ export function LevelSelector({ levels, selectedIds, onChange }: LevelSelectorPr
     <View>
       <View style={styles.header}>
         <AdultText variant="heading" role="heading">
-          {worksheetStrings.selectedCount(selectedIds.size, levels.length)}
+          {worksheetStrings.formatSelectedCount(selectedIds.size, levels.length)}
         </AdultText>
         <AdultButton
           variant="text"

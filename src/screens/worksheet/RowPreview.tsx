@@ -28,7 +28,7 @@ export function RowPreview({ level, letterCase }: RowPreviewProps): ReactElement
       <View
         accessible
         role="img"
-        aria-label={worksheetStrings.previewLabel(text)}
+        aria-label={worksheetStrings.formatPreviewLabel(text)}
         style={styles.row}
       >
         <View style={styles.picture}>

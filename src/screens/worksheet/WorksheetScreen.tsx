@@ -8,6 +8,7 @@ import { AdultScreen } from '../../components/adult/AdultScreen';
 import { AdultScrollView } from '../../components/adult/AdultScrollView';
 import { NoticeBanner } from '../../components/adult/NoticeBanner';
 import { SectionTitle } from '../../components/adult/SectionTitle';
+import { getPicture } from '../../content/pictures';
 import { worksheetStrings } from '../../content/strings/worksheetStrings';
 import type { CollectionStore } from '../../stores/CollectionStore';
 import { useStores } from '../../stores/useStores';
@@ -32,32 +33,22 @@ export const WorksheetScreen = observer(function WorksheetScreen({
   const footer = (
     <PrintFooter
       hasSelection={selectedIds.size > 0}
-      onPrint={() => worksheets.requestPrint(collection, selectedIds)}
+      onPrint={() => worksheets.requestPrint(collection, selectedIds, getPicture)}
     />
   );
 
   return (
-    <AdultScreen
-      title={worksheetStrings.title}
-      onBack={navigation.goBack}
-      footer={collection.isLocked ? undefined : footer}
-    >
+    <AdultScreen title={worksheetStrings.title} onBack={navigation.goBack} footer={footer}>
       <AdultScrollView>
         <SectionTitle title={content.name} />
         {previewLevel && (
           <RowPreview level={previewLevel} letterCase={settings.values.letterCase} />
         )}
-        {!collection.isLocked && (
-          <LevelSelector
-            levels={playableLevels}
-            selectedIds={selectedIds}
-            onChange={setChosenIds}
-          />
-        )}
+        <LevelSelector levels={playableLevels} selectedIds={selectedIds} onChange={setChosenIds} />
         {lockedLevelCount > 0 && (
           <NoticeBanner
             tone="info"
-            message={worksheetStrings.lockedLevels(lockedLevelCount)}
+            message={worksheetStrings.formatLockedLevels(lockedLevelCount)}
             action={{
               label: worksheetStrings.seeFullVersion,
               onPress: () => navigation.openGatedScreen('Purchase'),

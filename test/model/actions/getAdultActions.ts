@@ -109,7 +109,7 @@ export function getAdultActions(
       const { id } = selectOption(route.collection.content.levels, optionIndex);
       return [
         createAction('print', 40, () =>
-          stores.worksheets.requestPrint(route.collection, new Set([id])),
+          stores.worksheets.requestPrint(route.collection, new Set([id]), () => 1),
         ),
       ];
     }
