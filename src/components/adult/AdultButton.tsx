@@ -21,6 +21,7 @@ interface AdultButtonProps {
   readonly onPress: () => void;
   readonly variant?: keyof typeof variantColors;
   readonly icon?: Icon;
+  readonly iconWeight?: 'bold' | 'fill';
   /** Shows a spinner and ignores presses. */
   readonly isBusy?: boolean;
   readonly isDisabled?: boolean;
@@ -32,6 +33,7 @@ export function AdultButton({
   onPress,
   variant = 'primary',
   icon: ButtonIcon,
+  iconWeight = 'bold',
   isBusy = false,
   isDisabled = false,
 }: AdultButtonProps): ReactElement {
@@ -45,7 +47,7 @@ export function AdultButton({
   const content = (
     <View style={styles.content}>
       {isBusy && <ActivityIndicator aria-hidden color={contentColor} />}
-      {!isBusy && ButtonIcon && <ButtonIcon size={20} weight="bold" color={contentColor} />}
+      {!isBusy && ButtonIcon && <ButtonIcon size={20} weight={iconWeight} color={contentColor} />}
       <AdultText
         variant={variant === 'primary' ? 'heading' : 'label'}
         color={contentColor}

@@ -5,7 +5,7 @@ import { spacing } from '../theme';
 import { columnStyle } from './columnStyle';
 
 interface AdultScrollViewProps {
-  /** Centers content that is shorter than the screen. */
+  /** Narrows the column, and centers content that is shorter than the screen. */
   readonly isCentered?: boolean;
   readonly children: ReactNode;
 }
@@ -26,5 +26,5 @@ export function AdultScrollView({
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md, paddingBottom: spacing.lg },
-  centered: { flexGrow: 1, justifyContent: 'center' },
+  centered: { maxWidth: 560, flexGrow: 1, justifyContent: 'center' },
 });

@@ -1,8 +1,8 @@
 // The privacy statements must agree with docs/privacy.md.
 export const aboutStrings = {
   title: 'About and privacy',
-  headline: 'Hear it, say it, write it',
-  summary: 'No ads, accounts or analytics',
+  headline: 'Private by design',
+  summary: 'No ads, no accounts and no analytics',
   privacyTitle: 'Privacy',
   privacyTopics: {
     voice: {
@@ -18,12 +18,12 @@ export const aboutStrings = {
     storage: {
       title: 'What is stored',
       message:
-        'Stars, writing, word lists, settings and whether you own the full version. They stay on this device and in its own backups. Reset progress erases stars and writing.',
+        'Stars, writing, word lists, settings and whether you own the full version. They stay on this device and in its own backups. Uninstalling the app deletes them from this device.',
     },
     internet: {
       title: 'When the internet is used',
       message:
-        'To download the handwriting model from Google and, on Android, a speech pack. Your app store handles buying and restoring, so the app never sees payment details.',
+        'To download the handwriting model from Google and, on Android, a speech pack. Your app store handles buying and restoring, so the app never sees payment details. A tracing sheet goes only to the printer you choose.',
     },
   },
   openPolicy: 'Read the privacy policy',

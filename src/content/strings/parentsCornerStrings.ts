@@ -13,12 +13,13 @@ export const parentsCornerStrings = {
   practice: {
     title: 'Worth another go',
     emptyTitle: 'Nothing to practice right now',
-    emptyMessage: 'When a level is tricky, it shows up here.',
+    emptyMessage: 'Tricky levels will show up here.',
     formatPlayLabel: (levelName: string): string => `Play ${levelName}`,
   },
   progress: 'Progress',
   showAll: 'Show all topics',
   showFewer: 'Show fewer topics',
+  settingsDetail: 'Writing, voice',
   wordLists: 'My Word Lists',
   formatListCount: (listCount: number): string =>
     listCount === 0 ? 'None yet' : formatCount(listCount, 'list'),

@@ -1,12 +1,11 @@
 import { observer } from 'mobx-react-lite';
 import { LockKeyIcon } from 'phosphor-react-native/src/icons/LockKey';
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { CELL_GAP } from './getGridLayout';
-import { cardStyle } from '../../components/adult/AdultCard';
 import { AdultText } from '../../components/adult/AdultText';
-import { pressStyles } from '../../components/adult/pressStyles';
+import { PressableCard } from '../../components/adult/PressableCard';
 import { SamplePaper } from '../../components/adult/SamplePaper';
 import { StarRow } from '../../components/StarRow';
 import { colors, spacing } from '../../components/theme';
@@ -32,11 +31,10 @@ export const SampleCell = observer(function SampleCell({
   const starCount = progress.getStarCount(level.id);
   const sample = progress.readLatestSample(level.id) ?? progress.readFirstSample(level.id);
   return (
-    <Pressable
-      role="button"
+    <PressableCard
       accessibilityLabel={`${reportStrings.formatLevelName(level)}, ${describeStatus(starCount, isLocked)}`}
       onPress={() => navigation.openAdultScreen({ name: 'LevelReport', level })}
-      style={({ pressed }) => [cardStyle, styles.cell, { width }, pressed && pressStyles.pressed]}
+      style={[styles.cell, { width }]}
     >
       <SamplePaper sample={sample} word={level.word} height={80} />
       <View style={styles.caption}>
@@ -49,7 +47,7 @@ export const SampleCell = observer(function SampleCell({
           <StarRow starCount={starCount} starSize={15} />
         )}
       </View>
-    </Pressable>
+    </PressableCard>
   );
 });
 
@@ -60,6 +58,13 @@ function describeStatus(starCount: number, isLocked: boolean): string {
 
 const styles = StyleSheet.create({
   cell: { marginBottom: CELL_GAP, padding: 6 },
-  caption: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, padding: 6 },
-  word: { flex: 1, fontSize: 14 },
+  caption: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.xs,
+    padding: 6,
+  },
+  word: { flexShrink: 1, fontSize: 14 },
 });

@@ -30,6 +30,7 @@ export const LevelReportScreen = observer(function LevelReportScreen({
   ) : (
     <AdultButton
       icon={PlayIcon}
+      iconWeight="fill"
       label={reportStrings.playLevel}
       onPress={() => playFlow.openLevel(level)}
     />

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PracticeCard } from './PracticeCard';
+import { Shortcuts } from './Shortcuts';
 import { MascotBanner } from '../../components/adult/MascotBanner';
 import { NoticeBanner } from '../../components/adult/NoticeBanner';
 import { SectionTitle } from '../../components/adult/SectionTitle';
@@ -28,6 +29,7 @@ export const Overview = observer(function Overview(): ReactElement {
         message={parentsCornerStrings.formatStarTotal(catalog.totalStarCount)}
         pose="encouraging"
       />
+      <Shortcuts />
       <SectionTitle title={parentsCornerStrings.practice.title} />
       <PracticeCard />
       <SectionTitle title={parentsCornerStrings.progress} />

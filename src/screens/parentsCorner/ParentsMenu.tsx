@@ -1,7 +1,5 @@
 import { observer } from 'mobx-react-lite';
 import { ArrowCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowCounterClockwise';
-import { GearSixIcon } from 'phosphor-react-native/src/icons/GearSix';
-import { ListHeartIcon } from 'phosphor-react-native/src/icons/ListHeart';
 import { ShieldCheckIcon } from 'phosphor-react-native/src/icons/ShieldCheck';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -12,31 +10,17 @@ import { ListRow } from '../../components/adult/ListRow';
 import { PurchaseResultNotice } from '../../components/adult/PurchaseResultNotice';
 import { spacing } from '../../components/theme';
 import { aboutStrings } from '../../content/strings/aboutStrings';
-import { parentsCornerStrings } from '../../content/strings/parentsCornerStrings';
 import { purchaseStrings } from '../../content/strings/purchaseStrings';
-import { settingsStrings } from '../../content/strings/settingsStrings';
 import { useStores } from '../../stores/useStores';
 
 export const ParentsMenu = observer(function ParentsMenu(): ReactElement {
-  const { entitlement, navigation, restore, wordLists } = useStores();
+  const { entitlement, navigation, restore } = useStores();
   const { status: restoreStatus } = restore;
   const isRestoring = restoreStatus === 'restoring';
   return (
     <>
       {!entitlement.isOwned && <BuyCard onPress={() => navigation.openGatedScreen('Purchase')} />}
       <AdultCard style={styles.menu}>
-        <ListRow
-          icon={ListHeartIcon}
-          iconWeight="bold"
-          label={parentsCornerStrings.wordLists}
-          detail={parentsCornerStrings.formatListCount(wordLists.lists.length)}
-          onPress={() => navigation.openAdultScreen({ name: 'WordLists' })}
-        />
-        <ListRow
-          icon={GearSixIcon}
-          label={settingsStrings.title}
-          onPress={() => navigation.openAdultScreen({ name: 'Settings' })}
-        />
         <ListRow
           icon={ArrowCounterClockwiseIcon}
           iconWeight="bold"

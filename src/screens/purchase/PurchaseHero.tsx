@@ -9,6 +9,7 @@ import { Mascot } from '../../components/mascot/Mascot';
 import { palette } from '../../components/scenery/palette';
 import { sceneries } from '../../components/scenery/sceneries';
 import { radii } from '../../components/theme';
+import { useSafeAreaSize } from '../../components/useSafeAreaSize';
 import { VerticalGradient } from '../../components/VerticalGradient';
 import { useStores } from '../../stores/useStores';
 
@@ -28,6 +29,7 @@ interface PurchaseHeroProps {
 /** Pip among the paid categories. It takes the height that the rest of the screen leaves. */
 export function PurchaseHero({ isCelebrating }: PurchaseHeroProps): ReactElement {
   const { catalog } = useStores();
+  const { isTablet } = useSafeAreaSize();
   const gradientId = useId();
   const [{ width, height }, setSize] = useState({
     width: 0,
@@ -37,7 +39,10 @@ export function PurchaseHero({ isCelebrating }: PurchaseHeroProps): ReactElement
   const [topColor, bottomColor] = sceneries.day.skyColors;
 
   return (
-    <View style={styles.hero} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
+    <View
+      style={[styles.hero, { maxHeight: isTablet ? 400 : 290 }]}
+      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+    >
       <Decoration>
         <Svg width="100%" height="100%">
           <VerticalGradient id={gradientId} topColor={topColor} bottomColor={bottomColor} />
@@ -67,7 +72,7 @@ export function PurchaseHero({ isCelebrating }: PurchaseHeroProps): ReactElement
           ))}
           <Mascot
             pose={isCelebrating ? 'cheering' : 'encouraging'}
-            size={Math.min(width * 0.52, height * 0.74)}
+            size={Math.min(width * 0.58, height * 0.74)}
           />
         </Decoration>
       )}
@@ -79,7 +84,6 @@ const styles = StyleSheet.create({
   hero: {
     flexGrow: 1,
     minHeight: 110,
-    maxHeight: 380,
     borderRadius: radii.childCard,
     overflow: 'hidden',
   },

@@ -7,7 +7,7 @@ import { AdultText } from '../../components/adult/AdultText';
 import { pressStyles } from '../../components/adult/pressStyles';
 import { Section } from '../../components/adult/Section';
 import { Picture } from '../../components/Picture';
-import { colors, controlSizes, spacing } from '../../components/theme';
+import { colors, controlSizes, radii, spacing, textButtonAccent } from '../../components/theme';
 import { settingsStrings } from '../../content/strings/settingsStrings';
 import { spokenStrings } from '../../content/strings/spokenStrings';
 import type { SpeechRate } from '../../domain/settings/settings';
@@ -53,21 +53,24 @@ export const SpeechRateSection = observer(function SpeechRateSection(): ReactEle
     <Section title={strings.title}>
       <View style={styles.row}>
         {renderEnd('slow', 'snail')}
-        <Slider
-          accessibilityLabel={strings.title}
-          aria-valuetext={strings[selectedRate]}
-          minimumValue={sliderValues.slow}
-          maximumValue={sliderValues.normal}
-          step={1}
-          value={sliderValues[selectedRate]}
-          onValueChange={selectSliderValue}
-          tapToSeek
-          thumbSize={28}
-          thumbTintColor={colors.adultPrimary}
-          minimumTrackTintColor={colors.adultPrimary}
-          maximumTrackTintColor={colors.surfaceEdge}
-          style={styles.slider}
-        />
+        <View style={styles.sliderArea}>
+          <View style={[styles.track, selectedRate === 'normal' && styles.filledTrack]} />
+          <Slider
+            accessibilityLabel={strings.title}
+            aria-valuetext={strings[selectedRate]}
+            minimumValue={sliderValues.slow}
+            maximumValue={sliderValues.normal}
+            step={1}
+            value={sliderValues[selectedRate]}
+            onValueChange={selectSliderValue}
+            tapToSeek
+            thumbSize={28}
+            thumbTintColor={textButtonAccent.border}
+            minimumTrackTintColor="transparent"
+            maximumTrackTintColor="transparent"
+            style={styles.slider}
+          />
+        </View>
         {renderEnd('normal', 'rabbit')}
       </View>
     </Section>
@@ -77,5 +80,16 @@ export const SpeechRateSection = observer(function SpeechRateSection(): ReactEle
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
   end: { minWidth: 56, alignItems: 'center' },
-  slider: { flex: 1, height: controlSizes.adult },
+  sliderArea: { flex: 1, height: controlSizes.adult, justifyContent: 'center' },
+  slider: { height: controlSizes.adult },
+  // The platform's track has a fixed thickness, so it is transparent and this one shows through.
+  track: {
+    position: 'absolute',
+    left: spacing.sm,
+    right: spacing.sm,
+    height: 10,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surfaceEdge,
+  },
+  filledTrack: { backgroundColor: colors.ink },
 });
