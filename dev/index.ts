@@ -1,5 +1,6 @@
+import { showApp } from './showApp';
+import { showControlPanel } from './showControlPanel';
 import { showPhoneFrame } from './showPhoneFrame';
-import { startPreview } from './startPreview';
 
 /** The narrowest window in which the phone frame and the control panel fit side by side. */
 const MIN_FRAMED_WINDOW_WIDTH = 860;
@@ -10,5 +11,9 @@ const layout = new URLSearchParams(location.search).get('layout') ?? defaultLayo
 // public/preview.css describes each layout.
 document.documentElement.dataset.layout = layout;
 
-if (layout === 'framed') showPhoneFrame();
-else startPreview();
+if (layout === 'framed') {
+  showPhoneFrame();
+} else {
+  const services = showApp();
+  if (layout !== 'app') showControlPanel(services);
+}

@@ -40,8 +40,7 @@ html {
 }
 
 #phone,
-[data-layout='framed'] #root,
-:is([data-layout='app'], [data-layout='phone']) #panel {
+[data-layout='framed'] #root {
   display: none;
 }
 

@@ -1,19 +1,17 @@
 import { registerRootComponent } from 'expo';
-import type { ReactElement } from 'react';
-import { AppRegistry } from 'react-native';
 
 import { loadDeviceState, saveDeviceState } from './devicePersistence';
 import { updateDeviceState } from './fakes/deviceState';
 import { App } from '../src/App';
-import { ControlPanel } from './panel/ControlPanel';
 import type { PreviewHandle } from './previewHandle';
 import { createPreviewServices } from './services/createPreviewServices';
+import type { PreviewServices } from './services/createPreviewServices';
 
 /** Long enough to see each loading state. */
 const STORE_RESPONSE_DELAY_MS = 600;
 
-/** Renders the app on simulated services, and the panel that controls them. */
-export function startPreview(): void {
+/** Renders the app on a simulated device. Returns that device's services. */
+export function showApp(): PreviewServices {
   const services = createPreviewServices();
   services.billing.responseDelayMs = STORE_RESPONSE_DELAY_MS;
   loadDeviceState(services);
@@ -30,11 +28,5 @@ export function startPreview(): void {
   window.preview = handle;
 
   registerRootComponent(() => <App services={services} />);
-
-  // Inside the phone frame, the panel belongs to the outer page. Otherwise `parent` is `window`.
-  const Panel = (): ReactElement => <ControlPanel services={services} />;
-  AppRegistry.registerComponent('panel', () => Panel);
-  AppRegistry.runApplication('panel', {
-    rootTag: window.parent.document.getElementById('panel'),
-  });
+  return services;
 }
