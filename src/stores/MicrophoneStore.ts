@@ -54,8 +54,12 @@ export class MicrophoneStore {
     return this.awaitRequest(this.listener.downloadSpeechPack());
   }
 
-  private async awaitRequest(request: Promise<void>): Promise<void> {
+  dismissFailure(): void {
     this.hasRequestFailed = false;
+  }
+
+  private async awaitRequest(request: Promise<void>): Promise<void> {
+    this.dismissFailure();
     await request.catch(this.markRequestFailed);
     await this.refreshStatus();
   }

@@ -38,6 +38,11 @@ export class ProgressStore {
     return this.records.readRecord('latestSample', levelId);
   }
 
+  /** Returns the latest sample, or the first while it is the only one. */
+  readPreviewSample(levelId: string): WritingSample | undefined {
+    return this.readLatestSample(levelId) ?? this.readFirstSample(levelId);
+  }
+
   /** `ink` is the accepted writing, or empty if writing was skipped. */
   recordRun(levelId: string, run: LevelRun, ink: readonly Stroke[]): void {
     const completedAt = new Date().toISOString();

@@ -10,6 +10,10 @@ export function startStores(stores: RootStores, services: Services): () => void 
     () => launchController.abort(),
     ...startModelReactions(stores),
     ...startPurchaseReactions(stores),
+    reaction(
+      () => stores.navigation.currentRoute,
+      () => dismissNotices(stores),
+    ),
     stores.instructions.start(),
     stores.idlePrompt.start(),
     stores.inputGuard.start(),
@@ -46,6 +50,12 @@ function openFirstScreen({ handwritingModel, routeStack }: RootStores): void {
   });
 }
 
+function dismissNotices({ externalLinks, microphone, restore }: RootStores): void {
+  externalLinks.dismissFailure();
+  microphone.dismissFailure();
+  restore.dismissResult();
+}
+
 function startModelReactions({ handwritingModel, navigation }: RootStores): (() => void)[] {
   const isSetupFinished = (): boolean =>
     navigation.currentRoute?.name === 'Setup' && handwritingModel.isReady;
@@ -70,7 +80,6 @@ function startPurchaseReactions({ navigation, purchase, restore }: RootStores): 
   return [
     runWhenever(isPurchaseVisible, () => void purchase.loadProduct()),
     runWhenever(isBuying, restore.dismissResult),
-    reaction(() => navigation.currentRoute, restore.dismissResult),
   ];
 }
 

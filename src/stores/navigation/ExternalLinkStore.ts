@@ -26,8 +26,11 @@ export class ExternalLinkStore {
     this.requestLink('systemSettings', () => this.linkOpener.openSystemSettings());
   }
 
-  private requestLink(linkName: LinkName, openLink: () => Promise<void>): void {
+  dismissFailure(): void {
     this.failedLinkName = null;
+  }
+
+  private requestLink(linkName: LinkName, openLink: () => Promise<void>): void {
     this.navigation.openGate(() => {
       openLink().catch(() => runInAction(() => (this.failedLinkName = linkName)));
     });

@@ -65,6 +65,8 @@ export class NavigationStore {
     name: 'ParentsCorner' | 'Purchase' | 'MicrophoneSetup',
     announcement: readonly string[] = [],
   ): void {
+    // With two fingers on Home, a tile can open its screen just before this call.
+    if (name === 'ParentsCorner' && this.currentRoute?.name !== 'Home') return;
     this.openGate(() => this.routeStack.pushRoute({ name }), announcement);
   }
 

@@ -87,3 +87,12 @@ test('reports a link that the device cannot open', async () => {
 
   expect(stores.externalLinks.failedLinkName).toBe('systemSettings');
 });
+
+test('ignores the grown-up icon when a tile was tapped at the same time', async () => {
+  const { stores } = await launchStores();
+
+  stores.playFlow.openCollection(stores.catalog.getCollection('alphabet'));
+  stores.navigation.openGatedScreen('ParentsCorner');
+
+  expect(getRouteNames(stores)).toEqual(['Home', 'Category']);
+});
