@@ -21,7 +21,10 @@ export interface TrackedPointer {
   readonly stroke: Stroke;
   /** The greatest distance from `origin` so far. */
   readonly displacement: number;
-  readonly isIsolated: boolean;
+  /** False once another pointer has landed with it, landed after it or drawn beside it. */
+  readonly canTap: boolean;
+  /** True once it has stayed down through another pointer's tap, until it draws exclusively. */
+  readonly isResting: boolean;
 }
 
 export interface PointerUpdate {
@@ -43,8 +46,13 @@ function getDisplacement(from: Point, to: Point): number {
 export function getDrawingPointer(pointers: readonly TrackedPointer[]): TrackedPointer | undefined {
   'worklet';
   return pointers
-    .filter(({ displacement }) => displacement >= MIN_DRAWING_DISPLACEMENT)
+    .filter(({ displacement, isResting }) => !isResting && displacement >= MIN_DRAWING_DISPLACEMENT)
     .sort((first, second) => second.displacement - first.displacement)[0];
+}
+
+export function hasActivePointer(pointers: readonly TrackedPointer[]): boolean {
+  'worklet';
+  return pointers.some(({ isResting }) => !isResting);
 }
 
 export const addPointer: PointerReducer = (pointers, id, point) => {
@@ -52,13 +60,9 @@ export const addPointer: PointerReducer = (pointers, id, point) => {
   if (pointers.some(({ displacement }) => displacement >= EXCLUSIVE_DISPLACEMENT)) {
     return { pointers, finishedStroke: null };
   }
-  const isEarlier = ({ origin }: TrackedPointer): boolean =>
-    point.t - origin.t > SIMULTANEOUS_DOWN_MS;
-  const others = pointers.map((other) =>
-    isEarlier(other) ? other : { ...other, isIsolated: false },
-  );
-  const isIsolated = pointers.every(isEarlier);
-  const pointer = { id, origin: point, stroke: [point], displacement: 0, isIsolated };
+  const canTap = pointers.every(({ origin }) => point.t - origin.t > SIMULTANEOUS_DOWN_MS);
+  const others = pointers.map((other) => ({ ...other, canTap: false }));
+  const pointer = { id, origin: point, stroke: [point], displacement: 0, canTap, isResting: false };
   return { pointers: [...others, pointer], finishedStroke: null };
 };
 
@@ -75,10 +79,17 @@ export const movePointer: PointerReducer = (pointers, id, point) => {
   const stroke = isFull ? [lastPoint, point] : [...pointer.stroke, point];
   const movedPointer = { ...pointer, stroke, displacement };
   if (displacement >= EXCLUSIVE_DISPLACEMENT) {
-    return { pointers: [movedPointer], finishedStroke: isFull ? pointer.stroke : null };
+    return {
+      pointers: [{ ...movedPointer, isResting: false }],
+      finishedStroke: isFull ? pointer.stroke : null,
+    };
   }
+  const isAdvancing =
+    displacement >= MIN_DRAWING_DISPLACEMENT && displacement > pointer.displacement;
   return {
-    pointers: pointers.map((other) => (other === pointer ? movedPointer : other)),
+    pointers: pointers.map((other) =>
+      other === pointer ? movedPointer : { ...other, canTap: other.canTap && !isAdvancing },
+    ),
     finishedStroke: null,
   };
 };
@@ -96,12 +107,14 @@ export const releasePointer: PointerReducer = (pointers, id, point) => {
   'worklet';
   const pointer = pointers.find((candidate) => candidate.id === id);
   const isTap =
-    pointer?.isIsolated === true &&
+    pointer?.canTap === true &&
     pointer.displacement < MIN_DRAWING_DISPLACEMENT &&
-    point.t - pointer.origin.t <= MAX_TAP_DURATION_MS &&
-    // An earlier pointer that lifts is a palm making way for the finger.
-    pointer === pointers.at(-1);
-  return isTap
-    ? { pointers: [], finishedStroke: [pointer.origin] }
-    : cancelPointer(pointers, id, point);
+    point.t - pointer.origin.t <= MAX_TAP_DURATION_MS;
+  if (!isTap) return cancelPointer(pointers, id, point);
+
+  const others = pointers.filter((other) => other !== pointer);
+  return {
+    pointers: others.map((other) => ({ ...other, isResting: true })),
+    finishedStroke: [pointer.origin],
+  };
 };

@@ -2,10 +2,10 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { PlayLayout } from './usePlayLayout';
 import { Mascot } from '../../components/mascot/Mascot';
 import type { MascotPose } from '../../components/mascot/mascotPoses';
 import { useStores } from '../../stores/useStores';
-import type { PlayLayout } from './usePlayLayout';
 
 interface ControlPanelProps {
   readonly layout: PlayLayout;

@@ -2,10 +2,10 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Stage } from '../../stores/levelPlay/LevelPlayStore';
-import { useStores } from '../../stores/useStores';
 import { StageHeader } from './StageHeader';
 import { usePlayLayout } from './usePlayLayout';
+import type { Stage } from '../../stores/levelPlay/LevelPlayStore';
+import { useStores } from '../../stores/useStores';
 
 interface StageFrameProps {
   readonly stage: Stage;

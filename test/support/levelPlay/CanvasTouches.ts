@@ -18,11 +18,11 @@ export class CanvasTouches {
   private readonly positionsById = new Map<number, Point>();
 
   pressPointer(id: number, position: Point): Promise<void> {
-    return act(async () => this.sendEvent('onTouchesDown', id, position));
+    return dispatchEvents(() => this.sendEvent('onTouchesDown', id, position));
   }
 
   movePointer(id: number, positions: readonly Point[]): Promise<void> {
-    return act(async () => {
+    return dispatchEvents(() => {
       for (const position of positions) this.sendEvent('onTouchesMove', id, position);
     });
   }
@@ -35,11 +35,11 @@ export class CanvasTouches {
   }
 
   liftPointer(id: number): Promise<void> {
-    return act(async () => this.sendEvent('onTouchesUp', id));
+    return dispatchEvents(() => this.sendEvent('onTouchesUp', id));
   }
 
   cancelPointer(id: number): Promise<void> {
-    return act(async () => this.sendEvent('onTouchesCancelled', id));
+    return dispatchEvents(() => this.sendEvent('onTouchesCancelled', id));
   }
 
   private sendEvent(callbackName: TouchCallbackName, id: number, newPosition?: Point): void {
@@ -54,4 +54,12 @@ export class CanvasTouches {
     const gesture = getByGestureTestId('drawing') as ManualGesture;
     gesture.handlers[callbackName]?.(event as GestureTouchEvent, this.stateManager);
   }
+}
+
+/** `scheduleOnRN` queues its call on the fake clock. */
+function dispatchEvents(sendEvents: () => void): Promise<void> {
+  return act(async () => {
+    sendEvents();
+    await jest.advanceTimersByTimeAsync(0);
+  });
 }

@@ -1,6 +1,6 @@
 import { builtInLevels } from '../../../src/content/levels';
-import { childStrings } from '../../../src/content/strings/childStrings';
 import { categoryNames } from '../../../src/content/strings/categoryNames';
+import { childStrings } from '../../../src/content/strings/childStrings';
 
 const namesByCategoryId: Readonly<Record<string, string>> = categoryNames;
 

@@ -1,5 +1,8 @@
 import { memo, type ReactElement } from 'react';
 
+import { canvasColors, GUIDE_WIDTH } from './canvasStyle';
+import { GlyphPath } from './GlyphPath';
+import { StrokePath } from './StrokePath';
 import { colors } from '../../../components/theme';
 import { getDistance } from '../../../domain/ink/getDistance';
 import { getGuideStrokes } from '../../../domain/ink/getGuideStrokes';
@@ -7,9 +10,6 @@ import { resampleStroke } from '../../../domain/ink/resampleStroke';
 import type { Point } from '../../../domain/ink/stroke';
 import { formatSmoothPath } from '../../../domain/touch/formatSmoothPath';
 import type { GuideStyle } from '../../../domain/writing/writeHelp';
-import { canvasColors, GUIDE_WIDTH } from './canvasStyle';
-import { GlyphPath } from './GlyphPath';
-import { StrokePath } from './StrokePath';
 
 /** In glyph units. */
 const DOT_SPACING = 8.4;

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import type { PathProps } from 'react-native-svg';
 
-import { getGlyph } from '../../../domain/ink/glyphTable';
 import { StrokePath } from './StrokePath';
+import { getGlyph } from '../../../domain/ink/glyphTable';
 
 interface GlyphPathProps extends PathProps {
   readonly character: string;

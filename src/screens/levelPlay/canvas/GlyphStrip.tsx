@@ -3,9 +3,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { type CSSAnimationKeyframes } from 'react-native-reanimated';
 
-import { accents, colors } from '../../../components/theme';
-import { getGlyph } from '../../../domain/ink/glyphTable';
-import { getGlyphViewport, type GlyphViewport } from '../../../domain/touch/glyphViewport';
 import type { CanvasLayerProps } from './canvasLayerProps';
 import { SLIDE_DURATION_MS } from './canvasStyle';
 import { GlyphGuide } from './GlyphGuide';
@@ -13,6 +10,9 @@ import { InkStrokes } from './InkStrokes';
 import { RuledLines } from './RuledLines';
 import { SlidingLayer } from './SlidingLayer';
 import { ViewportSvg } from './ViewportSvg';
+import { accents, colors } from '../../../components/theme';
+import { getGlyph } from '../../../domain/ink/glyphTable';
+import { getGlyphViewport, type GlyphViewport } from '../../../domain/touch/glyphViewport';
 
 /** Distances between center lines and edges, in glyph units. */
 const NEIGHBOR_VISIBLE_WIDTH = 8;
@@ -43,6 +43,7 @@ export const GlyphStrip = observer(function GlyphStrip({
         return (
           <SlidingLayer
             key={index}
+            testID={`glyph-layer-${index}`}
             x={direction * getNeighborDistance(character, viewport)}
             y={(ownViewport.minY - viewport.minY) * viewport.scale}
             isTouched={isTouched}

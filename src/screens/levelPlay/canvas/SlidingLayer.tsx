@@ -5,6 +5,7 @@ import Animated, { Easing, useAnimatedStyle, withTiming } from 'react-native-rea
 import { SLIDE_DURATION_MS } from './canvasStyle';
 
 interface SlidingLayerProps {
+  readonly testID?: string;
   /** The offset from the canvas, in dp. */
   readonly x: number;
   readonly y: number;
@@ -13,7 +14,7 @@ interface SlidingLayerProps {
   readonly children: ReactNode;
 }
 
-export function SlidingLayer({ x, y, isTouched, children }: SlidingLayerProps): ReactElement {
+export function SlidingLayer({ x, y, isTouched, ...viewProps }: SlidingLayerProps): ReactElement {
   const offsetStyle = useAnimatedStyle(() => {
     const timing = { duration: SLIDE_DURATION_MS, easing: Easing.out(Easing.cubic) };
     return {
@@ -23,5 +24,5 @@ export function SlidingLayer({ x, y, isTouched, children }: SlidingLayerProps): 
       ],
     };
   });
-  return <Animated.View style={[StyleSheet.absoluteFill, offsetStyle]}>{children}</Animated.View>;
+  return <Animated.View style={[StyleSheet.absoluteFill, offsetStyle]} {...viewProps} />;
 }

@@ -1,12 +1,12 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 
-import { PointingHand } from '../../../components/PointingHand';
-import { useStores } from '../../../stores/useStores';
 import type { CanvasLayerProps } from './canvasLayerProps';
 import { Demonstration } from './Demonstration';
 import { MIRROR_FLIP_TOTAL_MS } from './MirrorFlip';
 import { StartMarker } from './StartMarker';
+import { PointingHand } from '../../../components/PointingHand';
+import { useStores } from '../../../stores/useStores';
 
 const DEMONSTRATION_DELAY_MS = 700;
 

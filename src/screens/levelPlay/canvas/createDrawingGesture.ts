@@ -6,6 +6,7 @@ import type { Stroke } from '../../../domain/ink/stroke';
 import {
   addPointer,
   cancelPointer,
+  hasActivePointer,
   movePointer,
   type PointerReducer,
   releasePointer,
@@ -34,9 +35,9 @@ export function createDrawingGesture({
   const applyEvent = (event: GestureTouchEvent, reducePointers: PointerReducer): void => {
     'worklet';
     for (const { id, x, y } of event.changedTouches) {
-      const wasTouched = pointers.get().length > 0;
+      const wasTouched = hasActivePointer(pointers.get());
       const update = reducePointers(pointers.get(), id, { x, y, t: Date.now() });
-      const isTouched = update.pointers.length > 0;
+      const isTouched = hasActivePointer(update.pointers);
       pointers.set(update.pointers);
 
       if (update.finishedStroke !== null) {

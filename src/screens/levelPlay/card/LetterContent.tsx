@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
+import type { CardContentProps } from './cardContentProps';
+import { PictureDisc } from './PictureDisc';
 import { GlyphText } from '../../../components/GlyphText';
 import { colors } from '../../../components/theme';
 import { applyLetterCase } from '../../../domain/writing/getWritingTarget';
-import type { CardContentProps } from './cardContentProps';
-import { PictureDisc } from './PictureDisc';
 
 /** Both cases of the letter, then its keyword's picture, then the keyword with the letter marked. */
 export function LetterContent({

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { GlyphText } from '../../../components/GlyphText';
 import type { CardContentProps } from './cardContentProps';
 import { TEN_FRAME_CELL_COUNT, TenFrame } from './TenFrame';
+import { GlyphText } from '../../../components/GlyphText';
 
 export function NumberContent({
   level,

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { GlyphText } from '../../../components/GlyphText';
-import { applyLetterCase } from '../../../domain/writing/getWritingTarget';
 import type { CardContentProps } from './cardContentProps';
 import { PictureDisc } from './PictureDisc';
+import { GlyphText } from '../../../components/GlyphText';
+import { applyLetterCase } from '../../../domain/writing/getWritingTarget';
 
 export function WordContent({
   level,
