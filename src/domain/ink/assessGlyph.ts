@@ -1,25 +1,81 @@
-import { classifyGlyph } from './classifyGlyph';
-import { getGuideStrokes } from './getGuideStrokes';
-import { getInkLength } from './getInkLength';
-import { getNextStrokeStart } from './getNextStrokeStart';
+import { coversRequiredStrokes } from './coversRequiredStrokes';
+import { extractSkeleton } from './extractSkeleton';
+import { followsGuide } from './followsGuide';
+import { isSymmetric } from './glyphTraits';
+import { createGuide } from './guide';
+import { isScribble } from './isScribble';
+import { isUnfinishedTrace } from './isUnfinishedTrace';
+import { transformSegments } from './segment';
+import {
+  CLEAR_SIMILARITY,
+  createShape,
+  resemblesCharacter,
+  resemblesCompleteForm,
+  resemblesPartialForm,
+  type Shape,
+} from './shape';
 import type { Stroke } from './stroke';
 
 export type GlyphAssessment =
   'empty' | 'incomplete' | 'matched' | 'mirrored' | 'scribble' | 'mismatched';
 
-const MIN_SCORE = 0.82;
-const MAX_LENGTH_RATIO = 5;
+// Fractions of the guide size.
+const MIN_GLYPH_SIZE = 0.42;
+const MAX_FLICK_SIZE = 0.3;
 
-/** Judges `strokes`, in glyph units, as one `character` in one case. */
+/** Judges `strokes`, in glyph units, as one `character` in one case. Stroke order and direction are ignored. */
 export function assessGlyph(strokes: readonly Stroke[], character: string): GlyphAssessment {
-  const hasShape = (ink: readonly Stroke[]): boolean =>
-    classifyGlyph(ink, [character]).some(({ score }) => score >= MIN_SCORE);
-  const lengthRatio = getInkLength(strokes) / getInkLength(getGuideStrokes(character));
-  if (strokes.every((stroke) => stroke.length === 0)) return 'empty';
-  if (lengthRatio > MAX_LENGTH_RATIO) return 'scribble';
-  if (hasShape(strokes))
-    return getNextStrokeStart(strokes, character) === null ? 'matched' : 'incomplete';
-  if (hasShape(strokes.map((stroke) => stroke.map((point) => ({ ...point, x: -point.x })))))
+  const guide = createGuide(character);
+  if (strokes.every((stroke) => stroke.length === 0)) {
+    return 'empty';
+  }
+  const skeleton = extractSkeleton(strokes);
+  if (isScribble(skeleton, guide)) {
+    return 'scribble';
+  }
+  if (skeleton.size <= MAX_FLICK_SIZE * guide.size || isUnfinishedTrace(skeleton.segments, guide)) {
+    return 'incomplete';
+  }
+  const shape = createShape(skeleton, guide);
+  const mirrorImage = findCloserMirrorImage(shape);
+  if (mirrorImage === null && isWholeGlyph(shape)) {
+    return 'matched';
+  }
+  if (
+    mirrorImage !== null &&
+    mirrorImage.similarity >= CLEAR_SIMILARITY &&
+    isWholeGlyph(mirrorImage)
+  ) {
     return 'mirrored';
-  return lengthRatio < 1 ? 'incomplete' : 'mismatched';
+  }
+  return isPartialGlyph(shape) ? 'incomplete' : 'mismatched';
+}
+
+/** Returns the mirror image of `shape` if it is more similar to the character, and null otherwise. */
+function findCloserMirrorImage({ skeleton, guide, similarity }: Shape): Shape | null {
+  if (isSymmetric(guide.character)) {
+    return null;
+  }
+  const segments = transformSegments(skeleton.segments, { scaleX: -1 });
+  const mirrorImage = createShape({ ...skeleton, segments }, guide);
+  return mirrorImage.similarity > similarity ? mirrorImage : null;
+}
+
+function isWholeGlyph(shape: Shape): boolean {
+  const { skeleton, guide } = shape;
+  return (
+    skeleton.size >= MIN_GLYPH_SIZE * guide.size &&
+    resemblesCompleteForm(shape) &&
+    resemblesCharacter(shape) &&
+    coversRequiredStrokes(skeleton, guide)
+  );
+}
+
+/** Ink that clearly resembles its character but is not whole is too small, or lacks a stroke or a dot. */
+function isPartialGlyph(shape: Shape): boolean {
+  return (
+    followsGuide(shape.skeleton.segments, shape.guide) ||
+    resemblesPartialForm(shape) ||
+    (shape.similarity >= CLEAR_SIMILARITY && resemblesCharacter(shape))
+  );
 }

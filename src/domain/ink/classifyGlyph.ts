@@ -1,42 +1,25 @@
-import { getDistance } from './getDistance';
-import { getGuideStrokes } from './getGuideStrokes';
-import { getInkBounds } from './getInkBounds';
-import { resampleStroke } from './resampleStroke';
-import type { Point, Stroke } from './stroke';
+import { extractFeatures } from './extractFeatures';
+import { extractSkeleton } from './extractSkeleton';
+import { getGlyphModel } from './glyphModel';
+import type { Stroke } from './stroke';
+import { getBestSimilarity } from './template';
 
-export interface GlyphCandidate {
+interface GlyphCandidate {
   readonly character: string;
+  /** Cosine similarity to the character's nearest template, from 0 to about 1. */
   readonly score: number;
 }
 
-/** Ranks `characters` by their similarity to `strokes`, best first. */
+/** Ranks `characters` by how much `strokes` resemble them, best first, at any position and size. */
 export function classifyGlyph(
   strokes: readonly Stroke[],
   characters: readonly string[],
 ): GlyphCandidate[] {
-  const ink = normalizePoints(strokes);
+  const features = extractFeatures(extractSkeleton(strokes).segments);
   return characters
-    .map((character) => {
-      const guide = normalizePoints(getGuideStrokes(character));
-      return {
-        character,
-        score: 1 - Math.max(getMaxDistance(ink, guide), getMaxDistance(guide, ink)),
-      };
-    })
+    .map((character) => ({
+      character,
+      score: getBestSimilarity(features, getGlyphModel(character).completeTemplates),
+    }))
     .sort((first, second) => second.score - first.score);
-}
-
-function normalizePoints(strokes: readonly Stroke[]): Point[] {
-  const { minX, minY, width, height } = getInkBounds(strokes);
-  const size = Math.max(width, height, 1);
-  return strokes
-    .flatMap((stroke) => resampleStroke(stroke, size / 12))
-    .map(({ x, y }) => ({ x: (x - minX - width / 2) / size, y: (y - minY - height / 2) / size }));
-}
-
-function getMaxDistance(from: readonly Point[], to: readonly Point[]): number {
-  return Math.max(
-    0,
-    ...from.map((point) => Math.min(1, ...to.map((other) => getDistance(point, other)))),
-  );
 }

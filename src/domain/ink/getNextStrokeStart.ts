@@ -1,23 +1,80 @@
-import { getDistance } from './getDistance';
-import { getGuideStrokes } from './getGuideStrokes';
-import { resampleStroke } from './resampleStroke';
-import type { Stroke } from './stroke';
+import { alignToGuide } from './alignToGuide';
+import { findCoveringSegment } from './coverage';
+import { extractSkeleton } from './extractSkeleton';
+import { getGuideStrokes, GUIDE_POINT_SPACING } from './getGuideStrokes';
+import { isDotStroke } from './glyphTraits';
+import { createGuide, type Guide } from './guide';
+import { hasPointWithin } from './hasPointWithin';
+import { getDistanceAcross, isBesideSegment, type Segment } from './segment';
+import type { Point, Stroke } from './stroke';
 import { createStrokeStart, type StrokeStart } from './strokeStart';
 
-const COVERAGE_RADIUS = 12;
+// In glyph units.
+const MAX_INK_DISTANCE = 15;
+const MARGIN_ALONG = 8;
+const MARGIN_ACROSS = 3.5;
 
-/** Returns the start of the first part of the guide that `strokes` do not cover, or null if none is left. */
+// In guide points.
+const MIN_GAP_POINT_COUNT = 5;
+/** Less progress than this is the ink of another stroke that touches this one's start. */
+const MIN_PROGRESS_POINT_COUNT = 7;
+
+/**
+ * Returns where the child continues: the start of the first guide stroke that `strokes` do not cover,
+ * or the point where they left it. Returns null once every stroke, optional or not, is covered.
+ */
 export function getNextStrokeStart(
   strokes: readonly Stroke[],
   character: string,
 ): StrokeStart | null {
-  const inkPoints = strokes.flatMap((stroke) => resampleStroke(stroke, COVERAGE_RADIUS / 2));
-  for (const guideStroke of getGuideStrokes(character)) {
-    const index = guideStroke.findIndex((guidePoint) =>
-      inkPoints.every((inkPoint) => getDistance(guidePoint, inkPoint) > COVERAGE_RADIUS),
-    );
-    if (index >= 0) {
-      return createStrokeStart(guideStroke.slice(index < 15 ? 0 : index - 6));
+  const { segments, hasDot } = extractSkeleton(strokes);
+  const isLineCovered = createCoveragePredicate(segments, createGuide(character));
+  const isDotCovered = (point: Point): boolean =>
+    hasDot || hasPointWithin(strokes.flat(), point, MAX_INK_DISTANCE);
+  for (const [strokeIndex, guideStroke] of getGuideStrokes(character).entries()) {
+    const isCovered = isDotStroke(character, strokeIndex) ? isDotCovered : isLineCovered;
+    const resumeIndex = findResumeIndex(guideStroke.map(isCovered));
+    if (resumeIndex !== null) {
+      return createStrokeStart(guideStroke.slice(resumeIndex));
+    }
+  }
+  return null;
+}
+
+/** Ink reaches sideways only to the part of the guide nearest to it, so the bowl of a leaves the stem uncovered. */
+function createCoveragePredicate(
+  inkSegments: readonly Segment[],
+  guide: Guide,
+): (guidePoint: Point) => boolean {
+  const areas = alignToGuide(inkSegments, guide).flatMap((segment) => {
+    const nearest = findCoveringSegment(segment, guide.segments, MAX_INK_DISTANCE);
+    if (nearest === undefined) {
+      return [];
+    }
+    const across = getDistanceAcross(segment, nearest) + MARGIN_ACROSS;
+    return [{ segment, margins: { along: MARGIN_ALONG, across } }];
+  });
+  return (guidePoint) =>
+    areas.some(({ segment, margins }) => isBesideSegment(guidePoint, segment, margins));
+}
+
+/** `coverage` has one flag for each point of a guide stroke. Returns null if the stroke is finished. */
+function findResumeIndex(coverage: readonly boolean[]): number | null {
+  const gapIndex = findGapIndex(coverage);
+  if (gapIndex === null) {
+    return coverage[0] || coverage.at(-1) ? null : 0;
+  }
+  const liftIndex = gapIndex - 1 - MARGIN_ALONG / GUIDE_POINT_SPACING;
+  return coverage[0] && liftIndex >= MIN_PROGRESS_POINT_COUNT ? liftIndex : 0;
+}
+
+function findGapIndex(coverage: readonly boolean[]): number | null {
+  let gapIndex = 0;
+  for (const [index, isCovered] of coverage.entries()) {
+    if (isCovered) {
+      gapIndex = index + 1;
+    } else if (index + 1 - gapIndex >= MIN_GAP_POINT_COUNT) {
+      return gapIndex;
     }
   }
   return null;

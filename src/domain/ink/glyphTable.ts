@@ -1,3 +1,4 @@
+import { getCharacterEntry } from './getCharacterEntry';
 import glyphsByCharacter from './glyphs.json';
 
 export interface Glyph {
@@ -15,9 +16,5 @@ const glyphTable: Readonly<Record<string, Glyph>> = glyphsByCharacter;
 export const glyphCharacters: readonly string[] = Object.keys(glyphTable);
 
 export function getGlyph(character: string): Glyph {
-  const glyph = glyphTable[character];
-  if (glyph === undefined) {
-    throw new RangeError(`character must be one of A-Z, a-z or 0-9, but is "${character}"`);
-  }
-  return glyph;
+  return getCharacterEntry(glyphTable, character);
 }

@@ -2,8 +2,8 @@ import { getInkBounds } from './getInkBounds';
 import type { Stroke } from './stroke';
 
 /** Horizontal distances between the bounding boxes of adjacent glyphs, in glyph units. */
-export const GLYPH_GAP = 20;
-export const WORD_GAP = 64;
+const GLYPH_GAP = 20;
+const WORD_GAP = 64;
 
 const STROKE_INTERVAL_MS = 200;
 

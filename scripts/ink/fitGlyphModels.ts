@@ -1,0 +1,101 @@
+import { findCentroids, getCentroid } from './findCentroids';
+import { getCompleteGuides, getGuidesWithoutOneStroke, getTruncatedGuides } from './guideVariants';
+import { truncateInk } from './inkTransforms';
+import type { InkSample } from './readInkSamples';
+import { simulateTraces } from './simulateTraces';
+import { extractFeatures, type Features } from '../../src/domain/ink/extractFeatures';
+import { extractSkeleton } from '../../src/domain/ink/extractSkeleton';
+import { getGuideStrokes } from '../../src/domain/ink/getGuideStrokes';
+import type { GlyphModel } from '../../src/domain/ink/glyphModel';
+import { glyphCharacters } from '../../src/domain/ink/glyphTable';
+import type { Stroke } from '../../src/domain/ink/stroke';
+import { encodeTemplate, getBestSimilarity, type Template } from '../../src/domain/ink/template';
+
+const COMPLETE_CENTROID_COUNT = 8;
+const PARTIAL_CENTROID_COUNT = 3;
+const CONFUSABLE_CHARACTER_COUNT = 20;
+
+/** The fraction of a sample's length that its partial version keeps. */
+const PARTIAL_SAMPLE_FRACTION = 0.6;
+/** A part that is more similar than this to the whole guide, such as half of l, is no evidence. */
+const MAX_PARTIAL_SIMILARITY = 0.94;
+
+/** Characters that handwriting tells apart only by size, position or context. */
+const SAME_SHAPE_GROUPS = 'Oo0 Il1 Cc Jj Kk Pp Ss Uu Vv Ww Xx Yy Zz'.split(' ');
+
+interface GlyphClass {
+  readonly character: string;
+  readonly inks: readonly (readonly Stroke[])[];
+  readonly guideVectors: readonly Features[];
+  readonly completeVectors: readonly Features[];
+}
+
+export function fitGlyphModels(samples: readonly InkSample[]): Record<string, GlyphModel> {
+  const classes = glyphCharacters.map((character) => {
+    const inks = samples.filter(({ label }) => label === character).map(({ strokes }) => strokes);
+    const guideVectors = [
+      getFeatures(getGuideStrokes(character)),
+      ...getCompleteGuides(character).map(getTraceCentroid),
+    ];
+    const centroids = findCentroids(inks.map(getFeatures), COMPLETE_CENTROID_COUNT);
+    return { character, inks, guideVectors, completeVectors: [...guideVectors, ...centroids] };
+  });
+  return Object.fromEntries(
+    classes.map((glyphClass) => [glyphClass.character, fitGlyphModel(glyphClass, classes)]),
+  );
+}
+
+function fitGlyphModel(glyphClass: GlyphClass, classes: readonly GlyphClass[]): GlyphModel {
+  const { character, inks, guideVectors, completeVectors } = glyphClass;
+  const completeTemplates = completeVectors.map(encodeTemplate);
+  const differsFromGuide = (vector: Features): boolean =>
+    getBestSimilarity(vector, guideVectors.map(encodeTemplate)) <= MAX_PARTIAL_SIMILARITY;
+  const partialInks = inks.map((strokes) => truncateInk(strokes, PARTIAL_SAMPLE_FRACTION));
+  return {
+    completeTemplates,
+    partialGuideTemplates: [
+      ...getGuidesWithoutOneStroke(character).map(getTraceCentroid),
+      ...getTruncatedGuides(character).map(getTraceCentroid).filter(differsFromGuide),
+    ].map(encodeTemplate),
+    partialSampleTemplates: findCentroids(partialInks.map(getFeatures), PARTIAL_CENTROID_COUNT)
+      .filter(differsFromGuide)
+      .map(encodeTemplate),
+    confusableCharacters: findMostSimilarCharacters(
+      completeTemplates,
+      classes.filter((other) => !haveSameShape(character, other.character)),
+    ),
+  };
+}
+
+function findMostSimilarCharacters(
+  templates: readonly Template[],
+  classes: readonly GlyphClass[],
+): string[] {
+  return classes
+    .map(({ character, completeVectors }) => ({
+      character,
+      similarity: Math.max(
+        ...completeVectors.map((vector) => getBestSimilarity(vector, templates)),
+      ),
+    }))
+    .sort((first, second) => second.similarity - first.similarity)
+    .slice(0, CONFUSABLE_CHARACTER_COUNT)
+    .map(({ character }) => character);
+}
+
+/** The dot of i has its own check, so resembling l does not count against an i. */
+function haveSameShape(character: string, other: string): boolean {
+  const shape = character === 'i' ? 'l' : character;
+  return (
+    other === character ||
+    SAME_SHAPE_GROUPS.some((group) => group.includes(shape) && group.includes(other))
+  );
+}
+
+function getTraceCentroid(guideStrokes: readonly Stroke[]): Features {
+  return getCentroid(simulateTraces(guideStrokes).map(getFeatures));
+}
+
+function getFeatures(strokes: readonly Stroke[]): Features {
+  return extractFeatures(extractSkeleton(strokes).segments);
+}

@@ -1,0 +1,35 @@
+import { getCoverage } from './coverage';
+import type { Skeleton } from './extractSkeleton';
+import { followsGuide } from './followsGuide';
+import type { Guide } from './guide';
+import { normalizeSegments } from './normalizeSegments';
+
+/** A trace and three retraces, plus their wobble. */
+const MAX_GUIDE_LENGTHS = 6.5;
+
+/** Skeleton length per size. M, the densest guide, has about 4. */
+const MAX_GLYPH_DENSITY = 4.2;
+
+/** In standard deviations of the ink. */
+const RETRACE_RADIUS = 0.38;
+const MIN_RETRACED_FRACTION = 0.85;
+
+/** Tells whether `skeleton` has more ink than a glyph, other than by a few retraces of `guide`. */
+export function isScribble(skeleton: Skeleton, guide: Guide): boolean {
+  const { segments, size, inkLength } = skeleton;
+  if (inkLength > MAX_GUIDE_LENGTHS * guide.length * Math.max(1, size / guide.size)) {
+    return true;
+  }
+  const skeletonLength = segments.reduce((sum, { length }) => sum + length, 0);
+  return skeletonLength > MAX_GLYPH_DENSITY * size && !isLooseRetrace(skeleton, guide);
+}
+
+/** Retraces that are too far apart for the skeleton to merge still run along the guide. */
+function isLooseRetrace({ segments }: Skeleton, guide: Guide): boolean {
+  const retracedFraction = getCoverage(
+    normalizeSegments(segments),
+    normalizeSegments(guide.segments),
+    RETRACE_RADIUS,
+  );
+  return retracedFraction >= MIN_RETRACED_FRACTION || followsGuide(segments, guide);
+}

@@ -1,0 +1,81 @@
+import { extractFeatures, type Features } from './extractFeatures';
+import type { Skeleton } from './extractSkeleton';
+import { getGlyphModel } from './glyphModel';
+import { isDotted } from './glyphTraits';
+import type { Guide } from './guide';
+import { getBestSimilarity } from './template';
+
+const MIN_SIMILARITY = 0.79;
+/** From this similarity on, a shape is clear enough to excuse extra ink and a close competitor. */
+export const CLEAR_SIMILARITY = 0.88;
+const MIN_PARTIAL_SIMILARITY = 0.91;
+
+// How far another reading may lead before it wins.
+const OTHER_CHARACTER_TOLERANCE = 0.035;
+const PARTIAL_SAMPLE_TOLERANCE = 0.012;
+
+/** Ink length per size, beyond the guide's own. */
+const MAX_EXTRA_DENSITY = 1;
+
+/** Some ink, compared with one character. */
+export interface Shape {
+  readonly skeleton: Skeleton;
+  readonly guide: Guide;
+  readonly features: Features;
+  /** The similarity to the nearest complete form of the character. */
+  readonly similarity: number;
+}
+
+export function createShape(skeleton: Skeleton, guide: Guide): Shape {
+  const features = extractFeatures(skeleton.segments);
+  const similarity = getBestSimilarity(features, getGlyphModel(guide.character).completeTemplates);
+  return { skeleton, guide, features, similarity };
+}
+
+/** Tells whether `shape` reads as its character and not as another one. */
+export function resemblesCharacter(shape: Shape): boolean {
+  const { skeleton, guide, similarity } = shape;
+  if (similarity >= CLEAR_SIMILARITY) {
+    return !resemblesOtherCharacter(shape, similarity + OTHER_CHARACTER_TOLERANCE);
+  }
+  const extraDensity = skeleton.inkLength / skeleton.size - guide.length / guide.size;
+  return (
+    similarity >= MIN_SIMILARITY &&
+    extraDensity <= MAX_EXTRA_DENSITY &&
+    !resemblesOtherCharacter(shape, similarity)
+  );
+}
+
+/** Tells whether `shape` is nearer to a complete form of its character than to a partial one. */
+export function resemblesCompleteForm({ guide, features, similarity }: Shape): boolean {
+  const { partialGuideTemplates, partialSampleTemplates } = getGlyphModel(guide.character);
+  return (
+    similarity >= getBestSimilarity(features, partialGuideTemplates) &&
+    similarity + PARTIAL_SAMPLE_TOLERANCE >= getBestSimilarity(features, partialSampleTemplates)
+  );
+}
+
+/** Tells whether `shape` reads as its character with a part missing, as P does for B. */
+export function resemblesPartialForm(shape: Shape): boolean {
+  const { partialGuideTemplates, partialSampleTemplates } = getGlyphModel(shape.guide.character);
+  const similarity = getBestSimilarity(shape.features, [
+    ...partialGuideTemplates,
+    ...partialSampleTemplates,
+  ]);
+  return (
+    similarity >= MIN_PARTIAL_SIMILARITY &&
+    !resemblesOtherCharacter(shape, similarity + OTHER_CHARACTER_TOLERANCE)
+  );
+}
+
+function resemblesOtherCharacter(
+  { skeleton, guide, features }: Shape,
+  minSimilarity: number,
+): boolean {
+  return getGlyphModel(guide.character)
+    .confusableCharacters.filter((other) => skeleton.hasDot || !isDotted(other))
+    .some(
+      (other) =>
+        getBestSimilarity(features, getGlyphModel(other).completeTemplates) > minSimilarity,
+    );
+}
