@@ -48,7 +48,7 @@ function createSetupState(name: string, options: DeviceOptions, expectedText: st
     audience: 'child',
     async reach(page) {
       await openApp(page, { modelStatus: 'missing', ...options });
-      await expect(page.getByText(expectedText)).toBeVisible();
+      await expect(page.getByText(expectedText, { exact: true })).toBeVisible();
     },
   };
 }

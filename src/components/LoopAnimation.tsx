@@ -3,7 +3,6 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import Animated, { type CSSAnimationKeyframes, useReducedMotion } from 'react-native-reanimated';
 
 interface LoopAnimationProps {
-  /** Must keep its identity between renders, or the animation restarts. */
   readonly keyframes: CSSAnimationKeyframes;
   readonly durationMs: number;
   readonly easing?: 'linear' | 'ease-in-out';
