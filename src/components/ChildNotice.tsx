@@ -23,7 +23,7 @@ const tabletSizes = { maxWidth: 600, maxDisc: 340, font: 34, mascot: 230, button
 
 interface ChildNoticeProps {
   readonly pictureName: string;
-  readonly badge?: { readonly icon: Icon; readonly backgroundColor: string };
+  readonly badgeIcon?: Icon;
   readonly message: string;
   readonly isSpeaking: boolean;
   readonly button?: Omit<ComponentProps<typeof ChildButton>, 'accent' | 'size' | 'width'>;
@@ -32,7 +32,7 @@ interface ChildNoticeProps {
 /** Fills a `ChildScreen` with a picture and a message, above the mascot and at most one button. */
 export function ChildNotice({
   pictureName,
-  badge,
+  badgeIcon: BadgeIcon,
   message,
   isSpeaking,
   button,
@@ -46,13 +46,13 @@ export function ChildNotice({
         <ChildCard style={styles.card}>
           <View style={[styles.disc, { width: discSize, height: discSize }]}>
             <Picture name={pictureName} size={discSize * 0.72} />
-            {badge && (
+            {BadgeIcon && (
               <Badge
                 size={discSize * 0.27}
-                backgroundColor={badge.backgroundColor}
+                backgroundColor={accents.coral.fill}
                 position={styles.badge}
               >
-                <badge.icon size={discSize * 0.15} weight="bold" color={colors.onAccent} />
+                <BadgeIcon size={discSize * 0.15} weight="bold" color={colors.onAccent} />
               </Badge>
             )}
           </View>

@@ -27,7 +27,7 @@ interface ChildPressableProps {
   readonly isPointedAt?: boolean;
   /** For screen readers. */
   readonly isSelected?: boolean;
-  /** Leaves vertical drags to the enclosing scroll view. */
+  /** Leaves vertical drags to the enclosing scroll view, and omits the shadow that it would clip. */
   readonly isInScrollView?: boolean;
   readonly children: ReactNode;
 }
@@ -82,7 +82,13 @@ export function ChildPressable({
         onAccessibilityAction={() => onPress()}
         style={[{ width, height }, isPointedAt && styles.aboveSiblings]}
       >
-        <View style={[styles.edge, { borderRadius, backgroundColor: edgeColor }]} />
+        <View
+          style={[
+            styles.edge,
+            !isInScrollView && styles.shadow,
+            { borderRadius, backgroundColor: edgeColor },
+          ]}
+        />
         <Animated.View
           style={[styles.face, { borderRadius, backgroundColor: faceColor }, faceStyle]}
         >
@@ -101,7 +107,7 @@ const styles = StyleSheet.create({
     top: BUTTON_EDGE_HEIGHT,
     width: '100%',
     height: '100%',
-    boxShadow: shadows.button,
   },
+  shadow: { boxShadow: shadows.button },
   face: { flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
 });

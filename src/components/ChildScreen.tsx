@@ -27,7 +27,9 @@ export function ChildScreen({
   const { height } = useWindowDimensions();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const horizonY = height - bottom - (groundHeight ?? height * DEFAULT_GROUND_HEIGHT_RATIO);
-  const ground = <Ground scenery={sceneries[scenery]} horizonY={horizonY} />;
+  const ground = (
+    <Ground scenery={sceneries[scenery]} horizonY={horizonY} hasHaze={isGroundInFront} />
+  );
   return (
     <View style={styles.screen}>
       <Sky scenery={sceneries[scenery]} horizonY={horizonY} />

@@ -3,7 +3,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import { layOutGlyphText } from './layOutGlyphText';
 import { colors } from './theme';
-import { getGlyph } from '../domain/ink/glyphTable';
+import { getGlyph, RULED_LINES } from '../domain/ink/glyphTable';
 
 /** In glyph units. */
 const STROKE_WIDTHS = { regular: 13, bold: 18 } as const;
@@ -15,6 +15,8 @@ interface GlyphTextProps {
   readonly text: string;
   readonly maxWidth: number;
   readonly maxHeight: number;
+  /** Limits the height of a capital, so that words beside each other have the same letter size. */
+  readonly maxCapitalHeight?: number;
   readonly color?: string;
   /** Overrides `color` by index into `text`, spaces included. */
   readonly characterColors?: readonly string[];
@@ -26,6 +28,7 @@ export function GlyphText({
   text,
   maxWidth,
   maxHeight,
+  maxCapitalHeight = maxHeight,
   color = colors.text,
   characterColors,
   weight = 'regular',
@@ -34,7 +37,8 @@ export function GlyphText({
   const layout = layOutGlyphText(text, strokeWidth, maxWidth / maxHeight);
   const width = layout.width + 2 * MARGIN;
   const height = layout.height + 2 * MARGIN;
-  const scale = Math.max(0, Math.min(maxWidth / width, maxHeight / height));
+  const maxScale = maxCapitalHeight / RULED_LINES.baseline;
+  const scale = Math.max(0, Math.min(maxWidth / width, maxHeight / height, maxScale));
   return (
     <Svg
       width={width * scale}

@@ -24,8 +24,8 @@ export function PaintBlot({ color, size }: PaintBlotProps): ReactElement {
         d={BLOT_PATH + DROPLETS_PATH}
         fill={color}
         stroke={colors.text}
-        strokeOpacity={0.18}
-        strokeWidth={1.2}
+        strokeOpacity={0.3}
+        strokeWidth={1.6}
       />
       <Path
         d="M30 49Q31 38 42 35M31 57v0.5"

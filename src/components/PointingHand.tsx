@@ -5,8 +5,9 @@ import type { CSSAnimationKeyframes } from 'react-native-reanimated';
 import { Entrance } from './Entrance';
 import { LoopAnimation } from './LoopAnimation';
 import { Picture } from './Picture';
+import { useSafeAreaSize } from './useSafeAreaSize';
 
-const HAND_SIZE = 60;
+const HAND_SIZES = { phone: 62, tablet: 92 };
 const TAP_DURATION_MS = 1000;
 
 const tap: CSSAnimationKeyframes = {
@@ -15,13 +16,14 @@ const tap: CSSAnimationKeyframes = {
   '100%': { transform: [{ translateY: 10 }, { scale: 1.05 }] },
 };
 
-/** A hand that taps the center of its parent view. It takes no touches. */
+/** A hand that taps its parent view just below the center. It takes no touches. */
 export function PointingHand(): ReactElement {
+  const size = useSafeAreaSize().isTablet ? HAND_SIZES.tablet : HAND_SIZES.phone;
   return (
-    <View testID="pointing-hand" style={styles.hand}>
+    <View testID="pointing-hand" style={[styles.hand, { width: size, height: size }]}>
       <Entrance>
         <LoopAnimation keyframes={tap} durationMs={TAP_DURATION_MS}>
-          <Picture name="backhand-index-pointing-up" size={HAND_SIZE} />
+          <Picture name="backhand-index-pointing-up" size={size} />
         </LoopAnimation>
       </Entrance>
     </View>
@@ -32,10 +34,7 @@ const styles = StyleSheet.create({
   hand: {
     position: 'absolute',
     left: '50%',
-    top: '50%',
-    width: HAND_SIZE,
-    height: HAND_SIZE,
-    marginLeft: -4,
+    top: '56%',
     transform: [{ rotate: '-24deg' }],
     pointerEvents: 'none',
   },

@@ -8,7 +8,7 @@ import { accents } from './theme';
 export function TrophyBadge({ size }: { readonly size: number }): ReactElement {
   return (
     <Badge size={size} backgroundColor={accents.violet.fill}>
-      <Picture name="trophy" size={size * 0.64} />
+      <Picture name="trophy" size={size * 0.68} />
     </Badge>
   );
 }

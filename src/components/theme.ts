@@ -44,7 +44,7 @@ export const textButtonAccent: Accent = {
 export const shadows = {
   button: '0 8px 14px rgba(43, 35, 80, 0.14)',
   card: '0 8px 0 rgba(43, 35, 80, 0.1)',
-  badge: '0 2px 4px rgba(43, 35, 80, 0.18)',
+  badge: '0 1px 3px rgba(43, 35, 80, 0.22)',
 } as const;
 
 export const fontFamilies = {

@@ -33,7 +33,7 @@ test('highlights no level when only locked levels are unfinished', async () => {
 
 test('scrolls the first unfinished level from the fourth row to the second', async () => {
   const scrollToOffset = jest.spyOn(FlatList.prototype, 'scrollToOffset');
-  const { rowHeight } = getGridLayout('bubble', { width: 390, height: 844, isTablet: false });
+  const { rowHeight } = getGridLayout('bubble', 26, { width: 390, height: 844, isTablet: false });
 
   await openAlphabet(9);
 

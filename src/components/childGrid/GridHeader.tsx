@@ -53,13 +53,13 @@ export function GridHeader({
 
 const styles = StyleSheet.create({
   header: {
+    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
   },
-  tabletHeader: { gap: spacing.xl, paddingHorizontal: spacing.xxl, paddingTop: spacing.lg },
+  tabletHeader: { gap: spacing.xl, paddingHorizontal: spacing.xxl },
   title: { flex: 1 },
   total: {
     paddingVertical: spacing.sm,

@@ -1,44 +1,42 @@
 import { type ReactElement, useCallback, useEffect, useRef } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { ChildScreen } from '../ChildScreen';
 import { Entrance } from '../Entrance';
 import type { SceneryName } from '../scenery/sceneries';
-import { useSceneryScale } from '../scenery/useSceneryScale';
-import { spacing } from '../theme';
-import type { GridLayout } from './getGridLayout';
-
-/** Heights above the bottom of the safe area, in scenery units. */
-const HORIZON_HEIGHT = 66;
-const LIST_BOTTOM_HEIGHT = 34;
-const LANDMARK_TOP_HEIGHT = 112;
+import { useSafeAreaSize } from '../useSafeAreaSize';
+import { getGridLayout, GRID_TOP_PADDING, type GridItemShape } from './getGridLayout';
+import { GridMascot } from './GridMascot';
 
 const MAX_STAGGER_INDEX = 12;
 
 interface GridScreenProps<Item> {
   readonly scenery: SceneryName;
   readonly header: ReactElement;
-  readonly layout: GridLayout;
   readonly items: readonly Item[];
-  /** The index of the item to scroll into view, or -1 to keep the scroll position. */
-  readonly focusedIndex: number;
+  readonly itemShape: GridItemShape;
+  /** The item to scroll into view. Without one the scroll position stays. */
+  readonly focusedItem: Item | undefined;
+  readonly isSpeaking: boolean;
   readonly getItemKey: (item: Item) => string;
-  readonly renderItem: (item: Item) => ReactElement;
+  readonly renderItem: (item: Item, size: { width: number; height: number }) => ReactElement;
 }
 
 /** A child screen whose virtualized grid scrolls out from behind the hills. */
 export function GridScreen<Item>({
   scenery,
   header,
-  layout,
   items,
-  focusedIndex,
+  itemShape,
+  focusedItem,
+  isSpeaking,
   getItemKey,
   renderItem,
 }: GridScreenProps<Item>): ReactElement {
-  const { columnCount, columnGap, rowHeight } = layout;
-  const sceneryScale = useSceneryScale();
+  const layout = getGridLayout(itemShape, items.length, useSafeAreaSize());
+  const { columnCount, columnWidth, rowHeight, groundHeight } = layout;
   const listRef = useRef<FlatList<Item>>(null);
+  const focusedIndex = items.findIndex((item) => item === focusedItem);
 
   // The focused item goes in the second row, so that the child sees what came before it.
   const scrollToFocusedItem = useCallback(() => {
@@ -50,39 +48,47 @@ export function GridScreen<Item>({
   useEffect(scrollToFocusedItem, [scrollToFocusedItem]);
 
   return (
-    <ChildScreen scenery={scenery} groundHeight={HORIZON_HEIGHT * sceneryScale} isGroundInFront>
-      {header}
-      <FlatList
-        // FlatList cannot change numColumns while it is mounted.
-        key={columnCount}
-        ref={listRef}
-        data={items}
-        numColumns={columnCount}
-        keyExtractor={getItemKey}
-        getItemLayout={(_items, index) => ({ index, length: rowHeight, offset: index * rowHeight })}
-        renderItem={({ item, index }) => (
-          <Entrance
-            staggerIndex={Math.min(index, MAX_STAGGER_INDEX)}
-            style={{ height: rowHeight, marginHorizontal: columnGap / 2 }}
-          >
-            {renderItem(item)}
-          </Entrance>
-        )}
-        windowSize={3}
-        // Android would detach a row whose badge or highlight still overhangs into the viewport.
-        removeClippedSubviews={false}
-        showsVerticalScrollIndicator={false}
-        onContentSizeChange={scrollToFocusedItem}
-        style={{ marginBottom: LIST_BOTTOM_HEIGHT * sceneryScale }}
-        contentContainerStyle={[
-          styles.content,
-          { paddingBottom: (LANDMARK_TOP_HEIGHT - LIST_BOTTOM_HEIGHT) * sceneryScale },
-        ]}
-      />
-    </ChildScreen>
+    <>
+      <ChildScreen scenery={scenery} groundHeight={groundHeight} isGroundInFront>
+        <View style={{ height: layout.headerHeight }}>{header}</View>
+        <FlatList
+          // FlatList cannot change numColumns while it is mounted.
+          key={columnCount}
+          ref={listRef}
+          data={items}
+          numColumns={columnCount}
+          keyExtractor={getItemKey}
+          getItemLayout={(_items, index) => ({
+            index,
+            length: rowHeight,
+            offset: index * rowHeight,
+          })}
+          renderItem={({ item, index }) => (
+            <Entrance
+              staggerIndex={Math.min(index, MAX_STAGGER_INDEX)}
+              style={[styles.cell, { width: columnWidth, height: rowHeight }]}
+            >
+              {renderItem(item, layout.itemSize)}
+            </Entrance>
+          )}
+          windowSize={3}
+          showsVerticalScrollIndicator={false}
+          onContentSizeChange={scrollToFocusedItem}
+          style={{ marginBottom: groundHeight }}
+          contentContainerStyle={[styles.content, { paddingBottom: layout.landmarkHeight }]}
+        />
+      </ChildScreen>
+      <GridMascot groundHeight={groundHeight} isSpeaking={isSpeaking} />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingTop: spacing.lg },
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingTop: GRID_TOP_PADDING,
+  },
+  cell: { alignItems: 'center' },
 });

@@ -6,13 +6,7 @@ import type { ReactElement } from 'react';
 import { childStrings } from '../../content/strings/childStrings';
 import type { ModelStatus } from '../../domain/handwritingModel/modelStatus';
 import { ChildNotice } from '../ChildNotice';
-import { accents } from '../theme';
 import { DownloadProgress } from './DownloadProgress';
-
-const badges = {
-  offline: { icon: WifiSlashIcon, backgroundColor: accents.coral.fill },
-  failed: { icon: ExclamationMarkIcon, backgroundColor: accents.amber.border },
-};
 
 interface ModelDownloadViewProps {
   readonly state: 'downloading' | 'offline' | 'failed';
@@ -42,7 +36,7 @@ export function ModelDownloadView({
   return (
     <ChildNotice
       pictureName="cloud"
-      badge={badges[state]}
+      badgeIcon={state === 'offline' ? WifiSlashIcon : ExclamationMarkIcon}
       message={state === 'offline' ? offlineMessage : childStrings.download.failed}
       isSpeaking={isSpeaking}
       button={{

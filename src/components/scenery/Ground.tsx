@@ -1,32 +1,48 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useId } from 'react';
 import { useWindowDimensions } from 'react-native';
-import Svg, { G, Path } from 'react-native-svg';
+import Svg, { Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
 import { Decoration } from '../Decoration';
+import { getSceneryScale } from './getSceneryScale';
 import type { SceneryDefinition } from './sceneryDefinition';
 import { SceneryItems } from './SceneryItems';
-import { useSceneryScale } from './useSceneryScale';
 
 /** In scenery units. */
 const HILL_PATH_WIDTH = 390;
 const MAX_HEIGHT_ABOVE_HORIZON = 90;
+const HAZE_HEIGHT = 124;
 
 const grassColors = ['#BDEBA6', '#94DC82', '#78CF74'];
 
 interface GroundProps {
   readonly scenery: SceneryDefinition;
   readonly horizonY: number;
+  /** Fades out whatever is behind the landmarks, so that they stay clear of it. */
+  readonly hasHaze: boolean;
 }
 
 /** The hills, which stretch to the screen's width, and the items on them, which do not. */
-export const Ground = memo(function Ground({ scenery, horizonY }: GroundProps): ReactElement {
+export const Ground = memo(function Ground({
+  scenery,
+  horizonY,
+  hasHaze,
+}: GroundProps): ReactElement {
+  const hazeId = useId();
   const { width, height } = useWindowDimensions();
-  const scale = useSceneryScale();
+  const scale = getSceneryScale(width);
   const top = Math.floor(horizonY - MAX_HEIGHT_ABOVE_HORIZON * scale);
+  const [, hazeColor] = scenery.skyColors;
   const [farColor, middleColor, nearColor] = scenery.hillColors ?? grassColors;
   return (
     <Decoration style={{ top }}>
       <Svg width={width} height={height - top}>
+        <Defs>
+          <LinearGradient id={hazeId} x1={0} y1={0} x2={0} y2={1}>
+            <Stop offset={0.05} stopColor={hazeColor} stopOpacity={0} />
+            <Stop offset={0.5} stopColor={hazeColor} />
+          </LinearGradient>
+        </Defs>
+        {hasHaze && <Rect width={width} height={HAZE_HEIGHT * scale} fill={`url(#${hazeId})`} />}
         <G transform={`scale(${scale}) translate(0 ${MAX_HEIGHT_ABOVE_HORIZON})`}>
           <G transform={`scale(${width / scale / HILL_PATH_WIDTH} 1)`}>
             <Path

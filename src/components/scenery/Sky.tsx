@@ -4,9 +4,9 @@ import Svg, { G, Rect } from 'react-native-svg';
 
 import { Decoration } from '../Decoration';
 import { VerticalGradient } from '../VerticalGradient';
+import { getSceneryScale } from './getSceneryScale';
 import type { SceneryDefinition } from './sceneryDefinition';
 import { SceneryItems } from './SceneryItems';
-import { useSceneryScale } from './useSceneryScale';
 
 /** The sky continues this far below the horizon, to fill the valleys. In scenery units. */
 const VALLEY_DEPTH = 40;
@@ -19,7 +19,7 @@ interface SkyProps {
 export const Sky = memo(function Sky({ scenery, horizonY }: SkyProps): ReactElement {
   const gradientId = useId();
   const { width } = useWindowDimensions();
-  const scale = useSceneryScale();
+  const scale = getSceneryScale(width);
   const height = horizonY + VALLEY_DEPTH * scale;
   const [topColor, bottomColor] = scenery.skyColors;
   return (

@@ -15,7 +15,7 @@ export const childStrings = {
   download: {
     progressLabel: 'Downloading',
     inProgress: 'Getting your crayons ready…',
-    failed: 'The crayons didn’t arrive. Let’s try again!',
+    failed: 'The crayons didn’t arrive.\nLet’s try again!',
     retry: 'Retry',
   },
 } as const;

@@ -2,11 +2,10 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 
 import { LevelBubble } from './LevelBubble';
-import { getGridLayout, type GridItemShape } from '../../components/childGrid/getGridLayout';
+import type { GridItemShape } from '../../components/childGrid/getGridLayout';
 import { GridHeader } from '../../components/childGrid/GridHeader';
 import { GridScreen } from '../../components/childGrid/GridScreen';
 import { getCollectionTheme } from '../../components/getCollectionTheme';
-import { useSafeAreaSize } from '../../components/useSafeAreaSize';
 import type { LevelCollection } from '../../domain/levels/levelCollection';
 import type { CollectionStore } from '../../stores/CollectionStore';
 import { useStores } from '../../stores/useStores';
@@ -21,9 +20,8 @@ interface CategoryScreenProps {
 export const CategoryScreen = observer(function CategoryScreen({
   collection,
 }: CategoryScreenProps): ReactElement {
-  const { idlePrompt, navigation } = useStores();
+  const { idlePrompt, navigation, voice } = useStores();
   const { content, firstUnfinishedLevel, playableLevels, starCount } = collection;
-  const layout = getGridLayout(getItemShape(content), useSafeAreaSize());
 
   // The screen stays mounted under a level, and scrolls when the child comes back.
   const isVisible = navigation.currentRoute?.name === 'Category';
@@ -41,15 +39,15 @@ export const CategoryScreen = observer(function CategoryScreen({
           onBack={navigation.goBack}
         />
       }
-      layout={layout}
+      itemShape={getItemShape(content)}
       items={content.levels}
-      focusedIndex={content.levels.findIndex((level) => level === suggestedLevel)}
+      focusedItem={suggestedLevel}
+      isSpeaking={isVisible && voice.isSpeaking}
       getItemKey={(level) => level.id}
-      renderItem={(level) => (
+      renderItem={(level, size) => (
         <LevelBubble
           level={level}
-          width={layout.itemWidth}
-          height={layout.itemHeight}
+          {...size}
           isLocked={!playableLevels.includes(level)}
           isHighlighted={level === firstUnfinishedLevel}
           isPointedAt={level === pointedLevel}

@@ -32,9 +32,16 @@ export function LevelPreview({ level, width, height }: LevelPreviewProps): React
       );
     case 'custom':
       return (
-        <View style={[styles.row, { gap: height * 0.08 }]}>
+        <View style={[styles.row, { width, paddingHorizontal: height * 0.13 }]}>
           <LevelPicture level={level} size={height * 0.5} />
-          <GlyphText text={level.word} maxWidth={width - height * 0.85} maxHeight={height * 0.5} />
+          <View style={styles.word}>
+            <GlyphText
+              text={level.word}
+              maxWidth={width - height * 0.85}
+              maxHeight={height * 0.5}
+              maxCapitalHeight={height * 0.27}
+            />
+          </View>
         </View>
       );
     case 'color':
@@ -45,4 +52,5 @@ export function LevelPreview({ level, width, height }: LevelPreviewProps): React
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
+  word: { flex: 1, alignItems: 'center' },
 });

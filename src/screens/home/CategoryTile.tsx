@@ -9,9 +9,9 @@ import type { CollectionStore } from '../../stores/CollectionStore';
 import { useStores } from '../../stores/useStores';
 
 /** As fractions of the tile's width. */
-const ICON_WIDTH_RATIO = 0.7;
-const WIDE_TILE_ICON_WIDTH_RATIO = 0.36;
-const PREVIEW_WIDTH_RATIO = 0.155;
+const ICON_WIDTH_RATIO = 0.64;
+const WIDE_TILE_ICON_WIDTH_RATIO = 0.33;
+const PREVIEW_WIDTH_RATIO = 0.15;
 
 const PREVIEW_LEVEL_COUNT = 3;
 

@@ -17,8 +17,8 @@ interface PlayButtonProps {
 }
 
 export function PlayButton({ width, height, isPointedAt, onPress }: PlayButtonProps): ReactElement {
-  const discSize = height * 0.68;
-  const fontSize = height * 0.29;
+  const discSize = Math.min(height * 0.68, width * 0.35);
+  const fontSize = discSize * 0.43;
   return (
     <ChildPressable
       accessibilityLabel={childStrings.play}

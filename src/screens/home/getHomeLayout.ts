@@ -34,7 +34,7 @@ export function getHomeLayout(
   const emptyCellCount = rowCount * columnCount - tileCount;
 
   const columnWidth = Math.floor((width - 2 * margin + columnGap) / columnCount);
-  const rowGap = BUTTON_EDGE_HEIGHT + Math.floor(height * ROW_GAP_RATIO);
+  const rowGap = BUTTON_EDGE_HEIGHT + Math.floor(Math.max(width, height) * ROW_GAP_RATIO);
   const bottomMargin = margin - spacing.md;
   const preferredRowHeight = Math.floor((height * (1 - headerRatio) - bottomMargin) / rowCount);
   const tileHeight = Math.max(controlSizes.childMain, preferredRowHeight - rowGap);

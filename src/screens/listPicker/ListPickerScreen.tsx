@@ -2,22 +2,20 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 
 import { ListTile } from './ListTile';
-import { getGridLayout } from '../../components/childGrid/getGridLayout';
 import { GridHeader } from '../../components/childGrid/GridHeader';
 import { GridScreen } from '../../components/childGrid/GridScreen';
 import { customListTheme } from '../../components/getCollectionTheme';
-import { useSafeAreaSize } from '../../components/useSafeAreaSize';
 import { childStrings } from '../../content/strings/childStrings';
 import { useStores } from '../../stores/useStores';
 
 export const ListPickerScreen = observer(function ListPickerScreen(): ReactElement {
-  const { catalog, idlePrompt, navigation } = useStores();
+  const { catalog, idlePrompt, navigation, voice } = useStores();
   const { lists, listStarCount } = catalog;
-  const layout = getGridLayout('wideCard', useSafeAreaSize());
 
   const firstUnfinishedList = lists.find((list) => !list.isComplete);
   const suggestedList = firstUnfinishedList ?? lists[0];
-  const isHandVisible = navigation.currentRoute?.name === 'ListPicker' && idlePrompt.isHandVisible;
+  const isVisible = navigation.currentRoute?.name === 'ListPicker';
+  const isHandVisible = isVisible && idlePrompt.isHandVisible;
 
   return (
     <GridScreen
@@ -30,15 +28,15 @@ export const ListPickerScreen = observer(function ListPickerScreen(): ReactEleme
           onBack={navigation.goBack}
         />
       }
-      layout={layout}
+      itemShape="wideCard"
       items={lists}
-      focusedIndex={lists.findIndex((list) => list === suggestedList)}
+      focusedItem={suggestedList}
+      isSpeaking={isVisible && voice.isSpeaking}
       getItemKey={(list) => list.content.id}
-      renderItem={(list) => (
+      renderItem={(list, size) => (
         <ListTile
           list={list}
-          width={layout.itemWidth}
-          height={layout.itemHeight}
+          {...size}
           isHighlighted={list === firstUnfinishedList}
           isPointedAt={isHandVisible && list === suggestedList}
         />

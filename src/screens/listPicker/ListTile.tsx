@@ -14,7 +14,6 @@ import type { CollectionStore } from '../../stores/CollectionStore';
 import { useStores } from '../../stores/useStores';
 
 const MAX_SHORT_NAME_LENGTH = 12;
-const LONG_NAME_FONT_SIZE = 20;
 
 interface ListTileProps {
   readonly list: CollectionStore;
@@ -31,7 +30,7 @@ export const ListTile = observer(function ListTile({
   const { playFlow } = useStores();
   const { content, starCount, isComplete } = list;
   const { height } = itemProps;
-  const fontSize = content.name.length > MAX_SHORT_NAME_LENGTH ? LONG_NAME_FONT_SIZE : height / 4;
+  const fontSize = height * (content.name.length > MAX_SHORT_NAME_LENGTH ? 0.21 : 0.28);
   return (
     <GridItem
       {...itemProps}

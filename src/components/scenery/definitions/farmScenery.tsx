@@ -85,7 +85,7 @@ export const farmScenery: SceneryDefinition = {
     { shape: <Fence />, x: 0.32, y: 40 },
     { shape: barn, x: 0.52, y: 50 },
     { shape: haystack, x: 0.75, y: 46 },
-    { shape: sheep, x: 0.25, y: 56, scale: 0.9 },
+    { shape: sheep, x: 0.2, y: 58, scale: 0.9 },
     { shape: sheep, x: 0.84, y: 58, scale: 0.75 },
     ...meadowFlowers,
   ],

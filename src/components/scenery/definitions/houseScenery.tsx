@@ -52,11 +52,9 @@ const clothesline = (
 export const houseScenery: SceneryDefinition = {
   skyColors: ['#B4C2FF', '#FFEDE4'],
   skyItems: [
-    { shape: <Birds />, x: 0.68, y: 0.05 },
     { shape: <Cloud opacity={0.55} />, x: 0.04, y: 0.3 },
     { shape: <Cloud opacity={0.55} />, x: 0.95, y: 0.56, scale: 1.2 },
-    { shape: <Birds />, x: 0.14, y: 0.66 },
-    { shape: <Cloud />, x: 0.3, y: 0.84, scale: 0.6 },
+    { shape: <Birds />, x: 0.07, y: 0.8 },
   ],
   groundItems: [
     { shape: <Tree color={palette.lightGreen} />, x: 0.3, y: 26, scale: 0.7, isTabletOnly: true },

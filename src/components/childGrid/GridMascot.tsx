@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Mascot } from '../mascot/Mascot';
+import { getSceneryScale } from '../scenery/getSceneryScale';
+import { spacing } from '../theme';
+
+/** In scenery units. On less ground the mascot would cover the landmarks. */
+const MIN_GROUND_HEIGHT = 110;
+const MASCOT_SIZE_RATIO = 0.8;
+
+interface GridMascotProps {
+  readonly groundHeight: number;
+  readonly isSpeaking: boolean;
+}
+
+/** Stands in the foreground of a grid screen whose rows leave room. */
+export function GridMascot({ groundHeight, isSpeaking }: GridMascotProps): ReactElement | null {
+  const { width } = useWindowDimensions();
+  const { bottom } = useSafeAreaInsets();
+  if (groundHeight < MIN_GROUND_HEIGHT * getSceneryScale(width)) return null;
+  return (
+    <View style={[styles.mascot, { bottom: bottom + spacing.sm }]}>
+      <Mascot
+        pose={isSpeaking ? 'speaking' : 'idle'}
+        isSpeaking={isSpeaking}
+        size={groundHeight * MASCOT_SIZE_RATIO}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Centers the mascot between the left and the middle landmark.
+  mascot: { position: 'absolute', width: '58%', alignItems: 'center' },
+});
