@@ -1,7 +1,7 @@
 import type { Icon } from 'phosphor-react-native';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
 
 import { colors, controlSizes, spacing } from '../theme';
 import { AdultText } from './AdultText';
@@ -9,8 +9,6 @@ import { pressStyles } from './pressStyles';
 
 interface ListRowProps {
   readonly label: string;
-  /** A short value, such as "2 lists". */
-  readonly detail?: string;
   readonly icon: Icon;
   readonly iconWeight?: 'bold' | 'fill';
   readonly onPress: () => void;
@@ -21,7 +19,6 @@ interface ListRowProps {
 /** One entry of a menu inside an `AdultCard`. */
 export function ListRow({
   label,
-  detail,
   icon: RowIcon,
   iconWeight = 'fill',
   onPress,
@@ -31,19 +28,16 @@ export function ListRow({
     <Pressable
       role="button"
       accessibilityLabel={label}
-      accessibilityHint={detail}
       aria-busy={isBusy}
       disabled={isBusy}
       onPress={() => onPress()}
       style={({ pressed }) => [styles.row, pressed && pressStyles.pressed]}
     >
       <RowIcon size={24} weight={iconWeight} color={colors.adultPrimary} />
-      <View style={styles.texts}>
-        <AdultText variant="label" style={styles.label}>
-          {label}
-        </AdultText>
-        {detail !== undefined && <AdultText variant="caption">{detail}</AdultText>}
-      </View>
+
+      <AdultText variant="label" style={styles.label}>
+        {label}
+      </AdultText>
       {isBusy ? (
         <ActivityIndicator aria-hidden color={colors.adultPrimary} />
       ) : (
@@ -61,13 +55,5 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.sm,
   },
-  texts: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-  },
-  label: { flexShrink: 1 },
+  label: { flex: 1 },
 });

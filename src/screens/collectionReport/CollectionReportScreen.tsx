@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 
-import { CELL_GAP, getGridLayout } from './getGridLayout';
+import { CELL_GAP, getSampleGridLayout } from './getSampleGridLayout';
 import { ReportHeader } from './ReportHeader';
 import { SampleCell } from './SampleCell';
 import { AdultScreen } from '../../components/adult/AdultScreen';
@@ -24,7 +24,7 @@ export function CollectionReportScreen({ collection }: CollectionReportScreenPro
   const { name, levels } = collection.content;
   const { width } = useSafeAreaSize();
   const { fontScale } = useWindowDimensions();
-  const { columnCount, cellWidth } = getGridLayout(levels, width, fontScale);
+  const { columnCount, cellWidth } = getSampleGridLayout(levels, width, fontScale);
   return (
     <AdultScreen title={name} onBack={navigation.goBack}>
       <FlatList

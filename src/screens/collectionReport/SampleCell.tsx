@@ -3,7 +3,7 @@ import { LockKeyIcon } from 'phosphor-react-native/src/icons/LockKey';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CELL_GAP } from './getGridLayout';
+import { CELL_GAP } from './getSampleGridLayout';
 import { AdultText } from '../../components/adult/AdultText';
 import { PressableCard } from '../../components/adult/PressableCard';
 import { SamplePaper } from '../../components/adult/SamplePaper';

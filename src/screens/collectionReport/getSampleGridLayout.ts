@@ -1,4 +1,4 @@
-import { columnStyle } from '../../components/adult/columnStyle';
+import { COLUMN_PADDING, MAX_COLUMN_WIDTH } from '../../components/adult/columnStyle';
 import type { Level } from '../../domain/levels/level';
 
 export const CELL_GAP = 10;
@@ -13,12 +13,12 @@ interface GridLayout {
 }
 
 /** Fits as many cells as possible across the adult content column. */
-export function getGridLayout(
+export function getSampleGridLayout(
   levels: readonly Pick<Level, 'kind'>[],
   screenWidth: number,
   fontScale: number,
 ): GridLayout {
-  const gridWidth = Math.min(screenWidth, columnStyle.maxWidth) - 2 * columnStyle.paddingHorizontal;
+  const gridWidth = Math.min(screenWidth, MAX_COLUMN_WIDTH) - 2 * COLUMN_PADDING;
   const hasWords = levels.some(({ kind }) => kind !== 'letter' && kind !== 'number');
   const minCellWidth =
     (hasWords ? MIN_WORD_CELL_WIDTH : MIN_CHARACTER_CELL_WIDTH) * Math.max(1, fontScale);
