@@ -2,8 +2,8 @@ import { registerRootComponent } from 'expo';
 
 import { loadDeviceState, saveDeviceState } from './devicePersistence';
 import { updateDeviceState } from './fakes/deviceState';
-import { App } from '../src/App';
 import type { PreviewHandle } from './previewHandle';
+import { App } from '../src/App';
 import { createPreviewServices } from './services/createPreviewServices';
 import type { PreviewServices } from './services/createPreviewServices';
 
