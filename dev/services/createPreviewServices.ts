@@ -2,6 +2,7 @@ import { BrowserDocumentPrinter } from './BrowserDocumentPrinter';
 import { BrowserEffectPlayer } from './BrowserEffectPlayer';
 import { BrowserKeyValueStorage } from './BrowserKeyValueStorage';
 import { BrowserSpeechSynthesizer } from './BrowserSpeechSynthesizer';
+import { ClassifierInkRecognizer } from './ClassifierInkRecognizer';
 import { PanelSpeechListener } from './PanelSpeechListener';
 import type { FakeServices } from '../fakes/createFakeServices';
 import { createFakeServices } from '../fakes/createFakeServices';
@@ -18,6 +19,7 @@ export function createPreviewServices(): PreviewServices {
     documentPrinter: new BrowserDocumentPrinter(),
     effectPlayer: new BrowserEffectPlayer(),
     idGenerator: { createUuid: () => crypto.randomUUID() },
+    inkRecognizer: new ClassifierInkRecognizer(),
     speechListener: new PanelSpeechListener(speechSynthesizer),
     speechSynthesizer,
     storage: new BrowserKeyValueStorage(),
