@@ -1,9 +1,19 @@
 import { expect, type Page } from '@playwright/test';
 
 import { childStrings } from '../../src/content/strings/childStrings';
+import { levelPlayStrings } from '../../src/content/strings/levelPlayStrings';
 import { buildCategoryProgress } from '../../test/screens/buildCategoryProgress';
 import type { DeviceOptions } from '../../test/support/app/createDevice';
+import { createScribble } from '../../test/support/levelPlay/sampleInk';
+import {
+  advanceToWrite,
+  finishWriting,
+  openListenStage,
+  playLevel,
+  submitInk,
+} from '../levelPlay/playLevel';
 import type { AppState } from '../support/appState';
+import { queueTranscripts } from '../support/device';
 import { openApp } from '../support/openApp';
 import { getButton, tapButton } from '../support/tap';
 
@@ -51,6 +61,40 @@ function createSetupState(name: string, options: DeviceOptions, expectedText: st
       await expect(page.getByText(expectedText, { exact: true })).toBeVisible();
     },
   };
+}
+
+function createLevelCompleteState(
+  name: string,
+  word: string,
+  options: DeviceOptions,
+  completeLevel = playLevel,
+): AppState {
+  return {
+    name: `level-complete-${name}`,
+    audience: 'child',
+    async reach(page) {
+      await openListenStage(page, word, { microphonePermission: 'denied', ...options });
+      await completeLevel(page, word);
+      await expect(page.getByTestId('confetti')).toBeAttached();
+    },
+  };
+}
+
+async function writeOnThirdAttempt(page: Page, word: string): Promise<void> {
+  await advanceToWrite(page, word);
+  await submitScribbles(page, 2);
+  await finishWriting(page);
+}
+
+async function missSpeakAndSkipWrite(page: Page, word: string): Promise<void> {
+  await queueTranscripts(page, 'banana', 'banana', 'banana');
+  await advanceToWrite(page, word);
+  await submitScribbles(page, 4);
+  await tapButton(page, levelPlayStrings.skip);
+}
+
+async function submitScribbles(page: Page, scribbleCount: number): Promise<void> {
+  for (let index = 0; index < scribbleCount; index++) await submitInk(page, createScribble());
 }
 
 export const browseStates: AppState[] = [
@@ -121,4 +165,36 @@ export const browseStates: AppState[] = [
     childStrings.myWords,
   ),
   createState('list-picker-50-lists', { wordLists: fiftyLists }, childStrings.myWords),
+
+  createLevelCompleteState('3-stars', 'dog', {}),
+  createLevelCompleteState('2-stars', 'B', withPointingHand, writeOnThirdAttempt),
+  createLevelCompleteState(
+    '1-star-skipped',
+    'cat',
+    { microphonePermission: 'granted' },
+    missSpeakAndSkipWrite,
+  ),
+  createLevelCompleteState('two-words', 'Mary Jane', { wordLists: [longWordList] }),
+  createLevelCompleteState('category-finished', 'Z', {
+    progress: buildCategoryProgress('alphabet', 25),
+  }),
+
+  {
+    name: 'render-error',
+    audience: 'child',
+    async reach(page) {
+      await openApp(page);
+      // The grid calls `matchAll` to lay out each letter. React logs the error, which is expected here.
+      await page.evaluate(() => {
+        console.error = () => {};
+        const { matchAll } = String.prototype;
+        Reflect.set(String.prototype, 'matchAll', function (this: string, pattern: RegExp) {
+          if (String(this) === 'Q') throw new Error('Simulated render error');
+          return matchAll.call(this, pattern);
+        });
+      });
+      await tapButton(page, /^Alphabet,/);
+      await expect(page.getByText(childStrings.renderError, { exact: true })).toBeVisible();
+    },
+  },
 ];

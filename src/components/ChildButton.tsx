@@ -6,7 +6,7 @@ import { ChildPressable } from './ChildPressable';
 import { ChildText } from './ChildText';
 import { type Accent, accents, colors, controlSizes, spacing } from './theme';
 
-const ICON_SIZE_RATIO = 0.46;
+const ICON_SIZE_RATIO = 0.5;
 const FONT_SIZE_RATIO = 0.29;
 
 interface ChildButtonProps {

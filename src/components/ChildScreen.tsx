@@ -28,7 +28,7 @@ export function ChildScreen({
   const { top, right, bottom, left } = useSafeAreaInsets();
   const horizonY = height - bottom - (groundHeight ?? height * DEFAULT_GROUND_HEIGHT_RATIO);
   const ground = (
-    <Ground scenery={sceneries[scenery]} horizonY={horizonY} hasHaze={isGroundInFront} />
+    <Ground scenery={sceneries[scenery]} horizonY={horizonY} isInFront={isGroundInFront} />
   );
   return (
     <View style={styles.screen}>

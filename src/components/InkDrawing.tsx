@@ -7,7 +7,7 @@ import { getInkBounds } from '../domain/ink/getInkBounds';
 import type { Stroke } from '../domain/ink/stroke';
 
 /** In glyph units. */
-const STROKE_WIDTH = 9;
+const STROKE_WIDTH = 11;
 
 interface InkDrawingProps {
   readonly strokes: readonly Stroke[];

@@ -4,6 +4,7 @@ import Svg, { Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg
 
 import { Decoration } from '../Decoration';
 import { getSceneryScale } from './getSceneryScale';
+import { meadowFlowers } from './meadowFlowers';
 import type { SceneryDefinition } from './sceneryDefinition';
 import { SceneryItems } from './SceneryItems';
 
@@ -12,24 +13,27 @@ const HILL_PATH_WIDTH = 390;
 const MAX_HEIGHT_ABOVE_HORIZON = 90;
 const HAZE_HEIGHT = 124;
 
+const DISTANT_LANDMARK_SCALE = 0.66;
+
 const grassColors = ['#BDEBA6', '#94DC82', '#78CF74'];
 
 interface GroundProps {
   readonly scenery: SceneryDefinition;
   readonly horizonY: number;
-  /** Fades out whatever is behind the landmarks, so that they stay clear of it. */
-  readonly hasHaze: boolean;
+  /** In front of the content, a haze separates the landmarks from it. Behind, they are smaller. */
+  readonly isInFront: boolean;
 }
 
 /** The hills, which stretch to the screen's width, and the items on them, which do not. */
 export const Ground = memo(function Ground({
   scenery,
   horizonY,
-  hasHaze,
+  isInFront,
 }: GroundProps): ReactElement {
   const hazeId = useId();
   const { width, height } = useWindowDimensions();
   const scale = getSceneryScale(width);
+  const landmarkScale = isInFront ? 1 : DISTANT_LANDMARK_SCALE;
   const top = Math.floor(horizonY - MAX_HEIGHT_ABOVE_HORIZON * scale);
   const [, hazeColor] = scenery.skyColors;
   const [farColor, middleColor, nearColor] = scenery.hillColors ?? grassColors;
@@ -42,17 +46,25 @@ export const Ground = memo(function Ground({
             <Stop offset={0.5} stopColor={hazeColor} />
           </LinearGradient>
         </Defs>
-        {hasHaze && <Rect width={width} height={HAZE_HEIGHT * scale} fill={`url(#${hazeId})`} />}
+        {isInFront && <Rect width={width} height={HAZE_HEIGHT * scale} fill={`url(#${hazeId})`} />}
         <G transform={`scale(${scale}) translate(0 ${MAX_HEIGHT_ABOVE_HORIZON})`}>
           <G transform={`scale(${width / scale / HILL_PATH_WIDTH} 1)`}>
             <Path
-              d={`M0 30C70 -14 140 -6 210 30C270 0 340 -14 390 10V${height}H0Z`}
+              d="M0 30C70 -14 140 -6 210 30C270 0 340 -14 390 10V150H0Z"
+              transform={`scale(1 ${landmarkScale})`}
               fill={farColor}
             />
             <Path d={`M0 62C110 24 250 84 390 44V${height}H0Z`} fill={middleColor} />
             <Path d={`M0 142C130 172 260 104 390 132V${height}H0Z`} fill={nearColor} />
           </G>
-          <SceneryItems items={scenery.groundItems} xUnit={width / scale} yUnit={1} />
+          <G transform={`scale(${landmarkScale})`}>
+            <SceneryItems
+              items={scenery.groundItems}
+              xUnit={width / scale / landmarkScale}
+              yUnit={1}
+            />
+          </G>
+          <SceneryItems items={meadowFlowers} xUnit={width / scale} yUnit={1} />
         </G>
       </Svg>
     </Decoration>

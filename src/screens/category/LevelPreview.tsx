@@ -37,7 +37,7 @@ export function LevelPreview({ level, width, height }: LevelPreviewProps): React
           <View style={styles.word}>
             <GlyphText
               text={level.word}
-              maxWidth={width - height * 0.85}
+              maxWidth={width * 0.9 - height * 0.68}
               maxHeight={height * 0.5}
               maxCapitalHeight={height * 0.27}
             />

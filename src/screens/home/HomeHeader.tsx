@@ -38,7 +38,7 @@ export const HomeHeader = observer(function HomeHeader({
   const isSpeaking = isVisible && voice.isSpeaking;
 
   return (
-    <View>
+    <View style={styles.header}>
       <View style={[styles.row, { width: rowWidth, height, paddingBottom: bottom }]}>
         <Mascot pose={isSpeaking ? 'speaking' : 'idle'} isSpeaking={isSpeaking} size={mascotSize} />
         <PlayButton
@@ -54,5 +54,7 @@ export const HomeHeader = observer(function HomeHeader({
 });
 
 const styles = StyleSheet.create({
+  // The pointing hand overhangs the tiles.
+  header: { zIndex: 1 },
   row: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'center' },
 });

@@ -3,20 +3,17 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import Animated, { type CSSAnimationProperties, useReducedMotion } from 'react-native-reanimated';
 
 import { Decoration } from '../../components/Decoration';
-import { fadeIn } from '../../components/motion';
+import { Entrance } from '../../components/Entrance';
 
-const PIECE_COUNT = 36;
+const PIECE_COUNT = 48;
 /** Clears the tallest status bar, in dp. */
 const START_OFFSET = 100;
-const MIN_FALL_DURATION_MS = 3600;
+const MIN_FALL_DURATION_MS = 4800;
 const FALL_DURATION_RANGE_MS = 2800;
-const MAX_DELAY_MS = 2400;
 
 const pieceColors = ['#FFD052', '#FF8FA3', '#6FE9C4', '#8FD8FF', '#FFFFFF'];
 
-const fadingIn: CSSAnimationProperties = { animationName: fadeIn, animationDuration: 600 };
-
-/** Falls without end. With reduced motion the pieces fade in, scattered over the sky. */
+/** Bursts over the screen and keeps falling. With reduced motion the pieces fade in and stay. */
 export const Confetti = memo(function Confetti({
   scale,
 }: {
@@ -26,20 +23,22 @@ export const Confetti = memo(function Confetti({
   const isMotionReduced = useReducedMotion();
   return (
     <Decoration testID="confetti">
-      {Array.from({ length: PIECE_COUNT }, (_, index) => {
-        const top = getScatter(index, 2) * height * 0.7;
-        const shape = {
-          top,
-          left: getScatter(index, 3) * width,
-          width: (9 + getScatter(index, 5) * 8) * scale,
-          height: 9 * scale,
-          borderRadius: 3.5 * scale,
-          backgroundColor: pieceColors[index % pieceColors.length],
-          transform: [{ rotate: `${Math.round(getScatter(index, 7) * 180)}deg` }],
-        };
-        const animation = isMotionReduced ? fadingIn : createFall(index, top, height);
-        return <Animated.View key={index} style={[styles.piece, shape, animation]} />;
-      })}
+      <Entrance style={StyleSheet.absoluteFill}>
+        {Array.from({ length: PIECE_COUNT }, (_, index) => {
+          const top = getScatter(index, 2) * height * 0.7;
+          const shape = {
+            top,
+            left: getScatter(index, 3) * width,
+            width: (9 + getScatter(index, 5) * 8) * scale,
+            height: 9 * scale,
+            borderRadius: 3.5 * scale,
+            backgroundColor: pieceColors[index % pieceColors.length],
+            transform: [{ rotate: `${Math.round(getScatter(index, 7) * 180)}deg` }],
+          };
+          const animation = !isMotionReduced && createFall(index, top, height);
+          return <Animated.View key={index} style={[styles.piece, shape, animation]} />;
+        })}
+      </Entrance>
     </Decoration>
   );
 });
@@ -50,17 +49,18 @@ function getScatter(index: number, prime: number): number {
 }
 
 function createFall(index: number, top: number, screenHeight: number): CSSAnimationProperties {
+  const durationMs = MIN_FALL_DURATION_MS + getScatter(index, 11) * FALL_DURATION_RANGE_MS;
   const endAngle = index % 2 === 0 ? '720deg' : '-540deg';
   return {
     animationName: {
       from: { transform: [{ translateY: -top - START_OFFSET }, { rotate: '0deg' }] },
       to: { transform: [{ translateY: screenHeight - top }, { rotate: endAngle }] },
     },
-    animationDuration: MIN_FALL_DURATION_MS + getScatter(index, 11) * FALL_DURATION_RANGE_MS,
-    animationDelay: getScatter(index, 13) * MAX_DELAY_MS,
+    animationDuration: durationMs,
+    // A negative delay starts the fall partway, so the pieces cover the screen at once.
+    animationDelay: -getScatter(index, 2) * durationMs,
     animationTimingFunction: 'linear',
     animationIterationCount: 'infinite',
-    animationFillMode: 'backwards',
   };
 }
 

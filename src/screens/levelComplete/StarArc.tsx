@@ -59,6 +59,6 @@ export function StarArc({ starCount, landedStarCount, scale }: StarArcProps): Re
 }
 
 const styles = StyleSheet.create({
-  arc: { flexDirection: 'row', alignItems: 'flex-start' },
+  arc: { flexDirection: 'row', alignItems: 'flex-start', zIndex: 1 },
   emptyStar: { opacity: 0.35 },
 });

@@ -19,15 +19,15 @@ const CARD_WIDTH = 328;
 const CARD_HEIGHT = 190;
 const rowLayout = {
   flexDirection: 'row',
-  pictureSize: 116,
-  textWidth: 160,
+  pictureSize: 112,
+  textWidth: 152,
   textHeight: 130,
 } as const;
 const columnLayout = {
   flexDirection: 'column',
-  pictureSize: 84,
-  textWidth: 288,
-  textHeight: 72,
+  pictureSize: 76,
+  textWidth: 280,
+  textHeight: 68,
 } as const;
 
 interface WritingCardProps {

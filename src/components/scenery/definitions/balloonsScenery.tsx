@@ -3,7 +3,6 @@ import { G, Path, Rect } from 'react-native-svg';
 
 import { palette } from '../palette';
 import type { SceneryDefinition } from '../sceneryDefinition';
-import { meadowFlowers } from './meadowFlowers';
 import { Bush } from '../shapes/Bush';
 import { Cloud } from '../shapes/Cloud';
 import { GlyphShape } from '../shapes/GlyphShape';
@@ -62,7 +61,7 @@ export const balloonsScenery: SceneryDefinition = {
   skyItems: [
     { shape: <Cloud />, x: 0.05, y: 0.26 },
     { shape: <Cloud />, x: 0.96, y: 0.62, scale: 1.1 },
-    { shape: drawHotAirBalloon(palette.pink), x: 0.67, y: 0.13, scale: 0.45 },
+    { shape: drawHotAirBalloon(palette.pink), x: 0.9, y: 0.1, scale: 0.45 },
     { shape: drawHotAirBalloon(palette.orange), x: 0.96, y: 0.38, scale: 0.6 },
     { shape: drawHotAirBalloon(palette.violet), x: 0.04, y: 0.68, scale: 0.55 },
   ],
@@ -72,6 +71,5 @@ export const balloonsScenery: SceneryDefinition = {
     { shape: threeBalloons, x: 0.14, y: 48 },
     { shape: drawHotAirBalloon(palette.red), x: 0.52, y: 50, scale: 1.05 },
     { shape: twoBalloons, x: 0.88, y: 48 },
-    ...meadowFlowers,
   ],
 };

@@ -3,7 +3,6 @@ import { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { palette } from '../palette';
 import type { SceneryDefinition } from '../sceneryDefinition';
-import { meadowFlowers } from './meadowFlowers';
 import { Cloud } from '../shapes/Cloud';
 import { GlyphShape } from '../shapes/GlyphShape';
 import { Tree } from '../shapes/Tree';
@@ -84,7 +83,7 @@ export const blocksScenery: SceneryDefinition = {
   skyItems: [
     { shape: <Cloud opacity={0.55} />, x: 0.04, y: 0.3 },
     { shape: <Cloud opacity={0.55} />, x: 0.97, y: 0.5, scale: 1.2 },
-    { shape: drawSkyLetter('A', -14), x: 0.66, y: 0.06 },
+    { shape: drawSkyLetter('A', -14), x: 0.87, y: 0.08 },
     { shape: drawSkyLetter('B', 12), x: 0.95, y: 0.2 },
     { shape: drawSkyLetter('C', -10), x: 0.04, y: 0.6 },
     { shape: drawSkyLetter('D', 14), x: 0.95, y: 0.78 },
@@ -96,6 +95,5 @@ export const blocksScenery: SceneryDefinition = {
     { shape: blockTrain, x: 0.52, y: 52 },
     { shape: blockTower, x: 0.91, y: 46 },
     { shape: drawBlock('X', palette.orange), x: 0.81, y: 52, scale: 0.85 },
-    ...meadowFlowers,
   ],
 };

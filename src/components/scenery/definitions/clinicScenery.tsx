@@ -2,7 +2,6 @@ import { Circle, Path, Rect } from 'react-native-svg';
 
 import { palette } from '../palette';
 import type { SceneryDefinition } from '../sceneryDefinition';
-import { meadowFlowers } from './meadowFlowers';
 import { Bush } from '../shapes/Bush';
 import { Cloud } from '../shapes/Cloud';
 import { Tree } from '../shapes/Tree';
@@ -55,7 +54,7 @@ export const clinicScenery: SceneryDefinition = {
   skyColors: ['#93E4DD', '#E9FDFA'],
   hillColors: ['#AFE8BC', '#8ADB9F', '#70CE8C'],
   skyItems: [
-    { shape: heartCloud, x: 0.66, y: 0.08 },
+    { shape: heartCloud, x: 0.88, y: 0.08 },
     { shape: <Cloud opacity={0.6} />, x: 0.04, y: 0.28 },
     { shape: heartCloud, x: 0.96, y: 0.3, scale: 1.2 },
     { shape: heartCloud, x: 0.04, y: 0.64 },
@@ -69,6 +68,5 @@ export const clinicScenery: SceneryDefinition = {
     { shape: clinic, x: 0.53, y: 50 },
     { shape: <Bush />, x: 0.73, y: 52, scale: 0.8 },
     { shape: ambulance, x: 0.21, y: 54 },
-    ...meadowFlowers,
   ],
 };

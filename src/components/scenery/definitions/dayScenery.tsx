@@ -1,6 +1,5 @@
 import { palette } from '../palette';
 import type { SceneryDefinition } from '../sceneryDefinition';
-import { meadowFlowers } from './meadowFlowers';
 import { Birds } from '../shapes/Birds';
 import { Bush } from '../shapes/Bush';
 import { Cloud } from '../shapes/Cloud';
@@ -12,15 +11,14 @@ export const dayScenery: SceneryDefinition = {
   skyItems: [
     { shape: <Sun />, x: 0.1, y: 0.3, scale: 0.8, isTabletOnly: true },
     { shape: <Cloud opacity={0.8} />, x: 0.03, y: 0.5, scale: 0.8 },
-    { shape: <Cloud />, x: 0.7, y: 0.09, scale: 0.6 },
+    { shape: <Cloud />, x: 0.76, y: 0.14, scale: 0.6 },
     { shape: <Cloud />, x: 0.96, y: 0.72 },
     { shape: <Birds />, x: 0.8, y: 0.42, isTabletOnly: true },
   ],
   groundItems: [
-    { shape: <Tree />, x: 0.89, y: 22, scale: 0.8 },
-    { shape: <Tree color={palette.lightGreen} />, x: 0.96, y: 30, scale: 0.55 },
-    { shape: <Tree color={palette.lightGreen} />, x: 0.06, y: 36, scale: 0.6 },
-    { shape: <Bush />, x: 0.13, y: 36, scale: 0.8, isTabletOnly: true },
-    ...meadowFlowers,
+    { shape: <Tree />, x: 0.89, y: 30, scale: 1.2 },
+    { shape: <Tree color={palette.lightGreen} />, x: 0.96, y: 42, scale: 0.85 },
+    { shape: <Tree color={palette.lightGreen} />, x: 0.06, y: 50, scale: 0.9 },
+    { shape: <Bush />, x: 0.13, y: 50, scale: 1.2, isTabletOnly: true },
   ],
 };

@@ -2,7 +2,6 @@ import { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { palette } from '../palette';
 import type { SceneryDefinition } from '../sceneryDefinition';
-import { meadowFlowers } from './meadowFlowers';
 import { Birds } from '../shapes/Birds';
 import { Cloud } from '../shapes/Cloud';
 import { Fence } from '../shapes/Fence';
@@ -73,7 +72,7 @@ export const farmScenery: SceneryDefinition = {
   skyColors: ['#FFCF87', '#FFF7E0'],
   hillColors: ['#D9EC9C', '#AEDF7F', '#8FD272'],
   skyItems: [
-    { shape: <Sun />, x: 0.66, y: 0.09, scale: 0.8 },
+    { shape: <Sun />, x: 0.89, y: 0.08, scale: 0.8 },
     { shape: <Cloud opacity={0.6} />, x: 0.05, y: 0.28 },
     { shape: <Cloud opacity={0.6} />, x: 0.96, y: 0.42, scale: 1.2 },
     { shape: <Birds />, x: 0.05, y: 0.66 },
@@ -87,6 +86,5 @@ export const farmScenery: SceneryDefinition = {
     { shape: haystack, x: 0.75, y: 46 },
     { shape: sheep, x: 0.2, y: 58, scale: 0.9 },
     { shape: sheep, x: 0.84, y: 58, scale: 0.75 },
-    ...meadowFlowers,
   ],
 };

@@ -2,7 +2,6 @@ import { Circle, Path, Rect } from 'react-native-svg';
 
 import { palette } from '../palette';
 import type { SceneryDefinition } from '../sceneryDefinition';
-import { meadowFlowers } from './meadowFlowers';
 import { Birds } from '../shapes/Birds';
 import { Bush } from '../shapes/Bush';
 import { Cloud } from '../shapes/Cloud';
@@ -63,6 +62,5 @@ export const houseScenery: SceneryDefinition = {
     { shape: <Fence />, x: 0.71, y: 50 },
     { shape: cottage, x: 0.52, y: 50 },
     { shape: <Bush />, x: 0.38, y: 50 },
-    ...meadowFlowers,
   ],
 };

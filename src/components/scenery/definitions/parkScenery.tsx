@@ -2,7 +2,6 @@ import { Circle, Ellipse, G, Path } from 'react-native-svg';
 
 import { palette } from '../palette';
 import type { SceneryDefinition } from '../sceneryDefinition';
-import { meadowFlowers } from './meadowFlowers';
 import { Birds } from '../shapes/Birds';
 import { Bush } from '../shapes/Bush';
 import { Cloud } from '../shapes/Cloud';
@@ -73,7 +72,7 @@ export const parkScenery: SceneryDefinition = {
   skyColors: ['#9FE0F5', '#F6FFE6'],
   hillColors: ['#B2E8A8', '#8BD98A', '#6FCB7D'],
   skyItems: [
-    { shape: kite, x: 0.67, y: 0.07, scale: 0.85 },
+    { shape: kite, x: 0.9, y: 0.07, scale: 0.85 },
     { shape: <Cloud />, x: 0.04, y: 0.32 },
     { shape: <Birds />, x: 0.94, y: 0.22 },
     { shape: <Cloud />, x: 0.97, y: 0.6, scale: 1.1 },
@@ -93,6 +92,5 @@ export const parkScenery: SceneryDefinition = {
     { shape: <Bush />, x: 0.78, y: 52, scale: 0.85 },
     { shape: mushroom, x: 0.13, y: 58, scale: 0.8 },
     { shape: mushroom, x: 0.38, y: 86 },
-    ...meadowFlowers,
   ],
 };

@@ -3,7 +3,6 @@ import { G, Path } from 'react-native-svg';
 
 import { palette } from '../palette';
 import type { SceneryDefinition } from '../sceneryDefinition';
-import { meadowFlowers } from './meadowFlowers';
 import { Cloud } from '../shapes/Cloud';
 import { Flower } from '../shapes/Flower';
 import { Tree } from '../shapes/Tree';
@@ -59,7 +58,7 @@ const rainbowOnClouds = (
 export const rainbowScenery: SceneryDefinition = {
   skyColors: ['#CDBDFF', '#FBF3FF'],
   skyItems: [
-    { shape: drawButterfly(palette.yellow, 18), x: 0.66, y: 0.08 },
+    { shape: drawButterfly(palette.yellow, 18), x: 0.88, y: 0.08 },
     { shape: drawButterfly(palette.pink, -20), x: 0.95, y: 0.3 },
     { shape: drawButterfly(palette.blue, 24), x: 0.05, y: 0.52 },
     { shape: <Cloud opacity={0.55} />, x: 0.05, y: 0.28 },
@@ -75,6 +74,5 @@ export const rainbowScenery: SceneryDefinition = {
     { shape: <Flower color={palette.red} />, x: 0.33, y: 74, scale: 0.7 },
     { shape: <Flower color={palette.blue} />, x: 0.52, y: 84, scale: 0.7 },
     { shape: <Flower color={palette.violet} />, x: 0.7, y: 74, scale: 0.7 },
-    ...meadowFlowers,
   ],
 };

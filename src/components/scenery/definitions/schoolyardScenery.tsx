@@ -2,7 +2,6 @@ import { Circle, Path, Rect } from 'react-native-svg';
 
 import { palette } from '../palette';
 import type { SceneryDefinition } from '../sceneryDefinition';
-import { meadowFlowers } from './meadowFlowers';
 import { Cloud } from '../shapes/Cloud';
 import { Tree } from '../shapes/Tree';
 
@@ -69,7 +68,7 @@ const paperPlane = (
 export const schoolyardScenery: SceneryDefinition = {
   skyColors: ['#FFBFDF', '#FFF5EE'],
   skyItems: [
-    { shape: paperPlane, x: 0.66, y: 0.07 },
+    { shape: paperPlane, x: 0.88, y: 0.07 },
     { shape: <Cloud opacity={0.55} />, x: 0.04, y: 0.3 },
     { shape: <Cloud opacity={0.55} />, x: 0.97, y: 0.46, scale: 1.2 },
     { shape: paperPlane, x: 0.06, y: 0.62, scale: 0.8, isTabletOnly: true },
@@ -80,6 +79,5 @@ export const schoolyardScenery: SceneryDefinition = {
     { shape: swing, x: 0.12, y: 48 },
     { shape: schoolhouse, x: 0.51, y: 52 },
     { shape: slide, x: 0.88, y: 48 },
-    ...meadowFlowers,
   ],
 };

@@ -1,8 +1,8 @@
 import { Path } from 'react-native-svg';
 
-import { palette } from '../palette';
-import type { SceneryItem } from '../sceneryDefinition';
-import { Flower } from '../shapes/Flower';
+import { palette } from './palette';
+import type { SceneryItem } from './sceneryDefinition';
+import { Flower } from './shapes/Flower';
 
 const grassTuft = (
   <Path
