@@ -22,12 +22,18 @@ export interface GlyphViewport extends Size {
   readonly scale: number;
 }
 
-/** Centers `character` on the canvas, at the largest scale at which each glyph of `text` fits. */
-export function getGlyphViewport(character: string, text: string, canvasSize: Size): GlyphViewport {
-  const { width, height } = canvasSize;
-  const scale = Math.min(
-    ...[...text.replaceAll(' ', '')].map((other) => getMaxScale(other, canvasSize)),
-  );
+/** Returns the largest scale at which each glyph of `text` fits the canvas on its own. */
+export function getTextScale(text: string, canvasSize: Size): number {
+  const characters = [...text].filter((character) => character !== ' ');
+  return Math.min(...characters.map((character) => getMaxScale(character, canvasSize)));
+}
+
+/** Centers `character` on the canvas. */
+export function getGlyphViewport(
+  character: string,
+  scale: number,
+  { width, height }: Size,
+): GlyphViewport {
   const { top, bottom } = getVerticalExtent(character);
   return {
     width,

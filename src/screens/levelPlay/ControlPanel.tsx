@@ -5,7 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import type { PlayLayout } from './usePlayLayout';
 import { Mascot } from '../../components/mascot/Mascot';
 import type { MascotPose } from '../../components/mascot/mascotPoses';
+import { spacing } from '../../components/theme';
 import { useStores } from '../../stores/useStores';
+
+/** The mascot's drawing has an empty margin, which may extend this far beyond the panel, in dp. */
+const MASCOT_OVERHANG = 16;
 
 interface ControlPanelProps {
   readonly layout: PlayLayout;
@@ -25,15 +29,16 @@ export const ControlPanel = observer(function ControlPanel({
   const { settings, voice } = useStores();
   const { isLeftHanded } = settings.values;
   const rowStyle = isLeftHanded ? styles.reversedRow : styles.row;
+  const isMascotOnRight = isLeftHanded !== isLandscape;
   const mascotSize = isLandscape
     ? panelSize.width
-    : Math.min(panelSize.width - buttonsWidth, panelSize.height);
+    : Math.min(panelSize.width - buttonsWidth + MASCOT_OVERHANG, panelSize.height);
   return (
     <View
       testID="control-panel"
       style={[styles.panel, panelSize, isLandscape ? styles.sidePanel : rowStyle]}
     >
-      <View style={isLeftHanded !== isLandscape && styles.mirrored}>
+      <View style={isMascotOnRight ? styles.rightMascot : styles.leftMascot}>
         <Mascot pose={mascotPose} isSpeaking={voice.isSpeaking} size={mascotSize} />
       </View>
       <View style={[styles.buttons, rowStyle, isLandscape && styles.sideButtons, { gap }]}>
@@ -44,11 +49,12 @@ export const ControlPanel = observer(function ControlPanel({
 });
 
 const styles = StyleSheet.create({
-  panel: { alignItems: 'center', justifyContent: 'space-between' },
+  panel: { alignItems: 'center', justifyContent: 'space-between', paddingBottom: spacing.xs },
   sidePanel: { flexDirection: 'column-reverse' },
   row: { flexDirection: 'row' },
   reversedRow: { flexDirection: 'row-reverse' },
-  mirrored: { transform: [{ scaleX: -1 }] },
+  leftMascot: { marginLeft: -MASCOT_OVERHANG },
+  rightMascot: { marginRight: -MASCOT_OVERHANG, transform: [{ scaleX: -1 }] },
   buttons: { alignItems: 'center', justifyContent: 'center' },
   sideButtons: { flex: 1, width: '100%', flexWrap: 'wrap', alignContent: 'center' },
 });

@@ -39,7 +39,7 @@ export const StageFrame = observer(function StageFrame({
           { marginTop: gap, marginHorizontal: horizontalPadding },
         ]}
       >
-        {!isLandscape && wordBar}
+        {!isLandscape && wordBar && <View style={{ marginBottom: gap }}>{wordBar}</View>}
         {children}
       </View>
     </>

@@ -78,6 +78,7 @@ export function usePlayLayout(stage: Stage): PlayLayout {
     contentSize: { width: bodyWidth - (isWriting ? 0 : 2 * gap), height: contentHeight },
     panelSize: { width: bodyWidth, height: panelHeight },
     wordBarWidth: bodyWidth,
-    groundHeight: panelHeight * (isWriting ? 1 : 0.8),
+    // On a phone the canvas hides the scenery's buildings, so that the buttons stand on plain grass.
+    groundHeight: panelHeight * (isWriting && !isTablet ? 1.6 : 0.82),
   };
 }

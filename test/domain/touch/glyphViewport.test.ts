@@ -2,6 +2,7 @@ import { getGuideStrokes } from '../../../src/domain/ink/getGuideStrokes';
 import { glyphCharacters } from '../../../src/domain/ink/glyphTable';
 import {
   getGlyphViewport,
+  getTextScale,
   toCanvasPoint,
   toGlyphStroke,
 } from '../../../src/domain/touch/glyphViewport';
@@ -10,7 +11,7 @@ const canvasSize = { width: 328, height: 320 };
 
 test('keeps every guide at least 24 dp inside a small canvas', () => {
   const clippedCharacters = glyphCharacters.filter((character) => {
-    const viewport = getGlyphViewport(character, character, canvasSize);
+    const viewport = getGlyphViewport(character, getTextScale(character, canvasSize), canvasSize);
     return getGuideStrokes(character)
       .flat()
       .map((point) => toCanvasPoint(point, viewport))
@@ -20,22 +21,16 @@ test('keeps every guide at least 24 dp inside a small canvas', () => {
   expect(clippedCharacters).toEqual([]);
 });
 
-test('uses one scale for every glyph of a word', () => {
-  const scales = [...'Wil'].map(
-    (character) => getGlyphViewport(character, 'Wil', canvasSize).scale,
-  );
-
-  expect(new Set(scales).size).toBe(1);
+test('scales a word by its widest glyph', () => {
+  expect(getTextScale('l W', canvasSize)).toBe(getTextScale('W', canvasSize));
 });
 
 test('does not shrink a tall letter because the word also has a descender', () => {
-  const { scale } = getGlyphViewport('d', 'dog', canvasSize);
-
-  expect(scale).toBeCloseTo(getGlyphViewport('d', 'd', canvasSize).scale, 1);
+  expect(getTextScale('dog', canvasSize)).toBeCloseTo(getTextScale('d', canvasSize), 1);
 });
 
 test('maps the center of the canvas to the center of the glyph', () => {
-  const viewport = getGlyphViewport('A', 'A', canvasSize);
+  const viewport = getGlyphViewport('A', 2, canvasSize);
 
   const stroke = toGlyphStroke([{ x: 164, y: 160, t: 7 }], viewport);
 

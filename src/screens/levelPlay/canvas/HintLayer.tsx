@@ -15,7 +15,7 @@ import { accents } from '../../../components/theme';
 const BLINK_DURATION_MS = 1400;
 const ERASE_DURATION_MS = 700;
 /** Long enough for the spoken hint. The child then writes the whole glyph on an empty canvas. */
-const COMPARISON_DURATION_MS = 5000;
+export const COMPARISON_DURATION_MS = 5000;
 
 const blink: CSSAnimationKeyframes = { '50%': { opacity: 0.35 } };
 const fadeOut: CSSAnimationKeyframes = { '0%': { opacity: 1 }, '75%': { opacity: 1 } };

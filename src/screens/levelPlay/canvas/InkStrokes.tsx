@@ -6,11 +6,13 @@ import type { Stroke } from '../../../domain/ink/stroke';
 import { formatSmoothPath } from '../../../domain/touch/formatSmoothPath';
 
 interface InkStrokesProps {
+  readonly testID?: string;
   readonly strokes: readonly Stroke[];
   readonly color: string;
 }
 
 export const InkStrokes = memo(function InkStrokes({
+  testID,
   strokes,
   color,
 }: InkStrokesProps): ReactElement {
@@ -19,7 +21,7 @@ export const InkStrokes = memo(function InkStrokes({
       {strokes.map((stroke, index) => (
         <StrokePath
           key={index}
-          testID="ink-stroke"
+          testID={testID}
           d={formatSmoothPath(stroke)}
           stroke={color}
           strokeWidth={INK_WIDTH}

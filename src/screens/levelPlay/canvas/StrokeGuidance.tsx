@@ -3,9 +3,11 @@ import type { ReactElement } from 'react';
 
 import type { CanvasLayerProps } from './canvasLayerProps';
 import { Demonstration } from './Demonstration';
+import { COMPARISON_DURATION_MS } from './HintLayer';
 import { MIRROR_FLIP_TOTAL_MS } from './MirrorFlip';
 import { StartMarker } from './StartMarker';
 import { PointingHand } from '../../../components/PointingHand';
+import type { WriteHint } from '../../../domain/writing/writeHelp';
 import { useStores } from '../../../stores/useStores';
 
 const DEMONSTRATION_DELAY_MS = 700;
@@ -36,7 +38,7 @@ export const StrokeGuidance = observer(function StrokeGuidance({
       key={`${canvas.glyphIndex}/${write.missCount}`}
       character={currentGlyph.character}
       viewport={viewport}
-      delayMs={hint === 'mirrored' ? MIRROR_FLIP_TOTAL_MS : DEMONSTRATION_DELAY_MS}
+      delayMs={getDemonstrationDelayMs(hint)}
       isSlow={hint === 'scribble'}
       isLeftHanded={settings.values.isLeftHanded}
       onFinish={canvas.finishDemonstration}
@@ -45,3 +47,9 @@ export const StrokeGuidance = observer(function StrokeGuidance({
     </Demonstration>
   );
 });
+
+/** The hand waits until the hint's own animation has ended. */
+function getDemonstrationDelayMs(hint: WriteHint | null): number {
+  if (hint === 'mirrored') return MIRROR_FLIP_TOTAL_MS;
+  return hint === 'incomplete' ? COMPARISON_DURATION_MS : DEMONSTRATION_DELAY_MS;
+}

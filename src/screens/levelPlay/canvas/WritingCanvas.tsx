@@ -8,7 +8,7 @@ import { ChildCard } from '../../../components/ChildCard';
 import { Decoration } from '../../../components/Decoration';
 import { colors, radii } from '../../../components/theme';
 import { getCanvasLabel } from '../../../content/strings/levelPlayStrings';
-import { getGlyphViewport, type Size } from '../../../domain/touch/glyphViewport';
+import { getGlyphViewport, getTextScale, type Size } from '../../../domain/touch/glyphViewport';
 import type { WriteStageStore } from '../../../stores/levelPlay/WriteStageStore';
 import { SparkleBurst } from '../SparkleBurst';
 import { AnimatedStrokePath } from './AnimatedStrokePath';
@@ -32,10 +32,10 @@ export const WritingCanvas = observer(function WritingCanvas({
 }: WritingCanvasProps): ReactElement {
   const { canvas, target } = write;
   const { character, assessment } = canvas.currentGlyph;
-  const viewport = useMemo(
-    () => getGlyphViewport(character, target.text, { width, height }),
-    [character, target.text, width, height],
-  );
+  const viewport = useMemo(() => {
+    const size = { width, height };
+    return getGlyphViewport(character, getTextScale(target.text, size), size);
+  }, [character, target.text, width, height]);
   const { gesture, livePathData } = useDrawingGesture(canvas, viewport);
   return (
     <ChildCard style={{ width, height }}>

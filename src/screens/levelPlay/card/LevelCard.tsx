@@ -25,7 +25,7 @@ const contentByKind = {
 export const LevelCard = observer(function LevelCard({ levelPlay }: LevelPlayProps): ReactElement {
   const { settings } = useStores();
   const { level, stage, speak, isSpeakingWord } = levelPlay;
-  const { contentSize } = usePlayLayout(stage);
+  const { contentSize, isLandscape } = usePlayLayout(stage);
   const isPraising = speak.outcome === 'matched';
   const Content = contentByKind[level.kind];
   return (
@@ -33,6 +33,7 @@ export const LevelCard = observer(function LevelCard({ levelPlay }: LevelPlayPro
       <ChildCard accessible role="img" aria-label={level.word} style={styles.card}>
         <Content
           {...contentSize}
+          isLandscape={isLandscape}
           level={level}
           accent={getCollectionTheme(level.categoryId).accent}
           letterCase={settings.values.letterCase}
@@ -45,5 +46,5 @@ export const LevelCard = observer(function LevelCard({ levelPlay }: LevelPlayPro
 });
 
 const styles = StyleSheet.create({
-  card: { flex: 1, justifyContent: 'space-evenly' },
+  card: { flex: 1 },
 });

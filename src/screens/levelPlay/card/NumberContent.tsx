@@ -2,27 +2,37 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { CardContentProps } from './cardContentProps';
+import { CardRowOrColumn } from './CardRowOrColumn';
 import { TEN_FRAME_CELL_COUNT, TenFrame } from './TenFrame';
 import { GlyphText } from '../../../components/GlyphText';
+
+/** Fractions of the card's width and height. */
+const rowRatios = { digitsWidth: 0.32, digitsHeight: 0.5, frameWidth: 0.54 };
+const oneFrameRatios = { digitsWidth: 0.8, digitsHeight: 0.4, frameWidth: 0.9 };
+const twoFrameRatios = { ...oneFrameRatios, digitsHeight: 0.28 };
 
 export function NumberContent({
   level,
   accent,
   isBouncing,
+  isLandscape,
   width,
   height,
 }: CardContentProps): ReactElement {
   const pictureCount = Number(level.word);
   const frameCount = Math.ceil(pictureCount / TEN_FRAME_CELL_COUNT);
-  const isSingleFrame = frameCount === 1;
-  const frameWidth = Math.min(width * 0.9, height * (isSingleFrame ? 1 : 0.7));
+  const columnRatios = frameCount === 1 ? oneFrameRatios : twoFrameRatios;
+  const ratios = isLandscape ? rowRatios : columnRatios;
+  // Below the digits, two frames run out of height before they run out of width.
+  const maxFrameWidth = height * (ratios === twoFrameRatios ? 0.7 : 1);
   return (
-    <>
+    <CardRowOrColumn isRow={isLandscape}>
       <GlyphText
         text={level.word}
-        maxWidth={width * 0.8}
-        maxHeight={height * (isSingleFrame ? 0.4 : 0.28)}
+        maxWidth={width * ratios.digitsWidth}
+        maxHeight={height * ratios.digitsHeight}
         color={accent.fill}
+        weight="bold"
       />
       <View style={{ gap: height * 0.02 }}>
         {Array.from({ length: frameCount }, (_, frameIndex) => (
@@ -30,12 +40,12 @@ export function NumberContent({
             key={frameIndex}
             pictureName={level.pictureAsset}
             pictureCount={pictureCount - frameIndex * TEN_FRAME_CELL_COUNT}
-            width={frameWidth}
+            width={Math.min(width * ratios.frameWidth, maxFrameWidth)}
             color={accent.background}
             isBouncing={isBouncing}
           />
         ))}
       </View>
-    </>
+    </CardRowOrColumn>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { CardContentProps } from './cardContentProps';
+import { CardRowOrColumn } from './CardRowOrColumn';
 import { PictureDisc } from './PictureDisc';
 import { GlyphText } from '../../../components/GlyphText';
 import { applyLetterCase } from '../../../domain/writing/getWritingTarget';
@@ -15,7 +16,7 @@ export function WordContent({
 }: CardContentProps): ReactElement {
   const discSize = Math.min(width * 0.82, height * 0.62);
   return (
-    <>
+    <CardRowOrColumn isRow={false}>
       <PictureDisc
         level={level}
         size={discSize}
@@ -27,6 +28,6 @@ export function WordContent({
         maxWidth={width * 0.86}
         maxHeight={height * (level.word.includes(' ') ? 0.27 : 0.2)}
       />
-    </>
+    </CardRowOrColumn>
   );
 }

@@ -9,4 +9,5 @@ export interface CardContentProps extends Size {
   readonly accent: Accent;
   readonly letterCase: LetterCase;
   readonly isBouncing: boolean;
+  readonly isLandscape: boolean;
 }

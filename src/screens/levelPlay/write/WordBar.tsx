@@ -40,7 +40,7 @@ export const WordBar = observer(function WordBar({ levelPlay }: LevelPlayProps):
         <Word
           canvas={write.canvas}
           maxWidth={hasPicture ? widthBesidePicture : fullWidth}
-          maxHeight={height * 0.64}
+          maxHeight={height * 0.7}
         />
       </View>
     </View>
