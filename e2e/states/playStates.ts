@@ -129,7 +129,7 @@ export const playStates: AppState[] = [
   }),
 
   createHintState('missing', 'missingGlyphs', 'dog', createTrace('d')),
-  createHintState('incomplete', 'incomplete', 'A', createTrace('A').slice(0, 2)),
+  createHintState('incomplete', 'incomplete', 'E', createTrace('E').slice(0, 2)),
   createHintState('mirrored', 'mirrored', 'F', createMirroredTrace('F')),
   createHintState('scribble', 'scribble', 'A', createScribble()),
   createHintState('mismatched', 'mismatched', 'A', createTrace('O')),

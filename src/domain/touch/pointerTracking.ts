@@ -23,7 +23,7 @@ export interface TrackedPointer {
   readonly displacement: number;
   /** False once another pointer has landed with it, landed after it or drawn beside it. */
   readonly canTap: boolean;
-  /** True once it has stayed down through another pointer's tap, until it draws exclusively. */
+  /** True once it has stayed still through a timeout or another pointer's tap, until it draws. */
   readonly isResting: boolean;
 }
 
@@ -53,6 +53,15 @@ export function getDrawingPointer(pointers: readonly TrackedPointer[]): TrackedP
 export function hasActivePointer(pointers: readonly TrackedPointer[]): boolean {
   'worklet';
   return pointers.some(({ isResting }) => !isResting);
+}
+
+/** Marks every pointer as resting, unless one is drawing. */
+export function markPointersResting(
+  pointers: readonly TrackedPointer[],
+): readonly TrackedPointer[] {
+  'worklet';
+  if (getDrawingPointer(pointers) !== undefined) return pointers;
+  return pointers.map((pointer) => ({ ...pointer, isResting: true }));
 }
 
 export const addPointer: PointerReducer = (pointers, id, point) => {

@@ -1,9 +1,11 @@
-import { type ReactElement, useMemo } from 'react';
+import { memo, type ReactElement, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { type CSSAnimationKeyframes, useReducedMotion } from 'react-native-reanimated';
+import Svg, { Path } from 'react-native-svg';
 
 import { Decoration } from '../../components/Decoration';
-import { Star } from '../../components/Star';
+import { getAccentByIndex } from '../../components/getAccentByIndex';
+import { accents } from '../../components/theme';
 
 const SPARKLE_COUNT = 10;
 
@@ -14,7 +16,10 @@ interface SparkleBurstProps {
 }
 
 /** Plays once, on mount. With reduced motion the sparkles fade in and out at their end positions. */
-export function SparkleBurst({ radius, durationMs }: SparkleBurstProps): ReactElement {
+export const SparkleBurst = memo(function SparkleBurst({
+  radius,
+  durationMs,
+}: SparkleBurstProps): ReactElement {
   const isMotionReduced = useReducedMotion();
   const animations = useMemo(
     () =>
@@ -37,10 +42,19 @@ export function SparkleBurst({ radius, durationMs }: SparkleBurstProps): ReactEl
             },
           ]}
         >
-          <Star size={radius * (index % 2 === 0 ? 0.3 : 0.2)} />
+          <Sparkle index={index} size={radius * (index % 2 === 0 ? 0.36 : 0.24)} />
         </Animated.View>
       ))}
     </Decoration>
+  );
+});
+
+function Sparkle({ index, size }: { readonly index: number; readonly size: number }): ReactElement {
+  const accent = index % 2 === 0 ? accents.amber : getAccentByIndex(index);
+  return (
+    <Svg width={size} height={size} viewBox="-10 -10 20 20">
+      <Path d="M0 -10Q2 -2 10 0Q2 2 0 10Q-2 2 -10 0Q-2 -2 0 -10Z" fill={accent.fill} />
+    </Svg>
   );
 }
 

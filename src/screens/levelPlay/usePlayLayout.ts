@@ -34,6 +34,8 @@ const tabletSizes: DeviceSizes = {
 /** The width of the stage indicator relative to `buttonSize`. */
 export const INDICATOR_WIDTH_RATIO = 2.3;
 const SIDE_PANEL_WIDTH = 240;
+/** How far the scenery's buildings extend below the horizon on a phone. */
+const SCENERY_DEPTH = 56;
 /** The share of the screen's height below the card of Listen and Speak. */
 const CARD_PANEL_HEIGHT_RATIO = 0.25;
 
@@ -79,6 +81,6 @@ export function usePlayLayout(stage: Stage): PlayLayout {
     panelSize: { width: bodyWidth, height: panelHeight },
     wordBarWidth: bodyWidth,
     // On a phone the canvas hides the scenery's buildings, so that the buttons stand on plain grass.
-    groundHeight: panelHeight * (isWriting && !isTablet ? 1.6 : 0.82),
+    groundHeight: isWriting && !isTablet ? panelHeight + SCENERY_DEPTH : panelHeight * 0.82,
   };
 }

@@ -130,6 +130,16 @@ describe('several pointers', () => {
     expect(await screen.findByLabelText('Write o here, 2 of 3')).toBeOnTheScreen();
   });
 
+  test('slides on after a timeout when a palm lands on a matched glyph and stays', async () => {
+    const touches = await renderTouchableCanvas('dog');
+    await drawInk(createTrace('d'));
+
+    await touches.startStroke(OTHER_ID, palmJitter);
+    await advanceTime(5000);
+
+    expect(getCurrentGlyph().character).toBe('o');
+  });
+
   test('finishes the native gesture only when the last pointer lifts', async () => {
     const touches = await renderTouchableCanvas();
     await touches.startStroke(OTHER_ID, palmJitter);
@@ -159,6 +169,17 @@ describe('one pointer', () => {
     await drawInk([stroke]);
 
     expect(getStaticPaths()).toEqual([formatSmoothPath(stroke)]);
+  });
+
+  test('draws the whole stroke of a finger that waits a long time before it moves', async () => {
+    const touches = await renderTouchableCanvas();
+    await touches.startStroke(FINGER_ID, toCanvasPoints(line.slice(0, 1)));
+    await advanceTime(5000);
+
+    await touches.movePointer(FINGER_ID, toCanvasPoints(line.slice(1)));
+    await touches.liftPointer(FINGER_ID);
+
+    expect(getStaticPaths()).toEqual([formatSmoothPath(line)]);
   });
 
   test('matches an i whose dot is tapped', async () => {

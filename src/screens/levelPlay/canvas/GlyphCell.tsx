@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { css } from 'react-native-reanimated';
 
@@ -21,7 +21,7 @@ interface GlyphCellProps {
 }
 
 /** A guide and its ink. A neighbor's ink fades out, because it can reach into the current glyph. */
-export function GlyphCell({
+export const GlyphCell = memo(function GlyphCell({
   glyph,
   viewport,
   guideStyle,
@@ -54,7 +54,7 @@ export function GlyphCell({
       )}
     </>
   );
-}
+});
 
 const styles = css.create({
   layer: {

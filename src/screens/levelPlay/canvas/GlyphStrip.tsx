@@ -28,7 +28,10 @@ export const GlyphStrip = observer(function GlyphStrip({
         const direction = index - glyphIndex;
         if (glyph.character === ' ' || Math.abs(direction) > 1) return null;
 
-        const ownViewport = getGlyphViewport(glyph.character, viewport.scale, viewport);
+        const isCurrent = direction === 0;
+        const ownViewport = isCurrent
+          ? viewport
+          : getGlyphViewport(glyph.character, viewport.scale, viewport);
         return (
           <SlidingLayer
             key={index}
@@ -41,7 +44,7 @@ export const GlyphStrip = observer(function GlyphStrip({
               glyph={glyph}
               viewport={ownViewport}
               guideStyle={write.guideStyle}
-              isCurrent={direction === 0}
+              isCurrent={isCurrent}
             />
           </SlidingLayer>
         );

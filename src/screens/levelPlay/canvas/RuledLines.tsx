@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import Svg, { Path, Rect } from 'react-native-svg';
 
 import { canvasColors } from './canvasStyle';
@@ -13,7 +13,9 @@ interface RuledLinesProps {
 }
 
 /** The top line lies on the top edge of the parent view. */
-export function RuledLines({ viewport: { width, scale } }: RuledLinesProps): ReactElement {
+export const RuledLines = memo(function RuledLines({
+  viewport: { width, scale },
+}: RuledLinesProps): ReactElement {
   const midlineY = LINE_WIDTH + RULED_LINES.midline * scale;
   const baselineY = LINE_WIDTH + RULED_LINES.baseline * scale;
   return (
@@ -42,4 +44,4 @@ export function RuledLines({ viewport: { width, scale } }: RuledLinesProps): Rea
       />
     </Svg>
   );
-}
+});

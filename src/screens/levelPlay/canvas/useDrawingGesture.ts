@@ -5,6 +5,7 @@ import { type DerivedValue, useDerivedValue, useSharedValue } from 'react-native
 import { scheduleOnUI } from 'react-native-worklets';
 
 import { createDrawingGesture } from './createDrawingGesture';
+import { useRestTimeout } from './useRestTimeout';
 import type { Stroke } from '../../../domain/ink/stroke';
 import { formatSmoothPath } from '../../../domain/touch/formatSmoothPath';
 import { type GlyphViewport, toGlyphStroke } from '../../../domain/touch/glyphViewport';
@@ -60,6 +61,8 @@ export function useDrawingGesture(canvas: CanvasStore, viewport: GlyphViewport):
       ),
     [canvas, pointers],
   );
+
+  useRestTimeout(canvas, pointers);
 
   const livePathData = useDerivedValue(() => {
     const liveStroke = getDrawingPointer(pointers.get())?.stroke ?? [];

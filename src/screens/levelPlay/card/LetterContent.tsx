@@ -9,7 +9,7 @@ import { colors } from '../../../components/theme';
 import { applyLetterCase } from '../../../domain/writing/getWritingTarget';
 
 /** Fractions of the card's width and height. */
-const columnRatios = { width: 0.8, letterHeight: 0.3, discHeight: 0.41, keywordHeight: 0.11 };
+const columnRatios = { width: 0.8, letterHeight: 0.29, discHeight: 0.39, keywordHeight: 0.11 };
 const rowRatios = { width: 0.42, letterHeight: 0.56, discHeight: 0.6, keywordHeight: 0.16 };
 
 /** Both cases of the letter, then its keyword's picture, then the keyword with the letter marked. */

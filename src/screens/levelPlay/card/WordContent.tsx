@@ -4,6 +4,8 @@ import type { CardContentProps } from './cardContentProps';
 import { CardRowOrColumn } from './CardRowOrColumn';
 import { PictureDisc } from './PictureDisc';
 import { GlyphText } from '../../../components/GlyphText';
+import { layOutGlyphText } from '../../../components/layOutGlyphText';
+import { RULED_LINES } from '../../../domain/ink/glyphTable';
 import { applyLetterCase } from '../../../domain/writing/getWritingTarget';
 
 export function WordContent({
@@ -14,7 +16,13 @@ export function WordContent({
   width,
   height,
 }: CardContentProps): ReactElement {
-  const discSize = Math.min(width * 0.82, height * 0.62);
+  const discSize = Math.min(width * 0.82, height * 0.6);
+  const text = applyLetterCase(level.word, letterCase);
+  const textWidth = width * 0.86;
+  const maxTextHeight = height * 0.26;
+  // A descender or a second line gets more room, so that most words are printed at one size.
+  const lineHeightRatio =
+    layOutGlyphText(text, 0, textWidth / maxTextHeight).height / RULED_LINES.baseline;
   return (
     <CardRowOrColumn isRow={false}>
       <PictureDisc
@@ -24,9 +32,9 @@ export function WordContent({
         isBouncing={isBouncing}
       />
       <GlyphText
-        text={applyLetterCase(level.word, letterCase)}
-        maxWidth={width * 0.86}
-        maxHeight={height * (level.word.includes(' ') ? 0.27 : 0.2)}
+        text={text}
+        maxWidth={textWidth}
+        maxHeight={Math.min(maxTextHeight, height * 0.18 * lineHeightRatio)}
       />
     </CardRowOrColumn>
   );

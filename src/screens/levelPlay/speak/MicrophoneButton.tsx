@@ -46,10 +46,11 @@ export const MicrophoneButton = observer(function MicrophoneButton({
     >
       {isListening && (
         <>
-          <InputLevelRing speak={speak} minScale={1.34} maxScale={1.75} opacity={0.35} />
-          <InputLevelRing speak={speak} minScale={1.18} maxScale={1.4} opacity={0.6} />
+          <InputLevelRing speak={speak} minScale={1.46} maxScale={1.9} opacity={0.4} />
+          <InputLevelRing speak={speak} minScale={1.26} maxScale={1.5} opacity={0.55} />
         </>
       )}
+      <InputLevelRing speak={speak} minScale={1.12} maxScale={1.2} opacity={0.9} />
       <ChildButton
         accessibilityLabel={isListening ? levelPlayStrings.listening : levelPlayStrings.microphone}
         icon={isMatched ? CheckIcon : MicrophoneIcon}
