@@ -7,8 +7,8 @@ import type {
   PurchaseUpdate,
 } from '../../services/BillingService';
 import { getErrorCode } from '../getErrorCode';
-import { BillingConnection } from './BillingConnection';
 import { finishPaidPurchase } from './finishPaidPurchase';
+import { runBillingOperation } from './runBillingOperation';
 import { toBillingError } from './toBillingError';
 import { toPurchases } from './toPurchases';
 
@@ -19,7 +19,6 @@ interface PurchaseRequest {
 }
 
 export class ExpoBillingService implements BillingService {
-  private readonly connection = new BillingConnection();
   private readonly listeners = new Set<(update: PurchaseUpdate) => void>();
   private latestRequest: PurchaseRequest | undefined;
   private isPaymentSheetOpen = false;
@@ -31,7 +30,7 @@ export class ExpoBillingService implements BillingService {
   }
 
   fetchProduct(productId: string): Promise<Product> {
-    return this.connection.runOperation(async () => {
+    return runBillingOperation(async () => {
       const products = await Iap.fetchProducts({ skus: [productId], type: 'in-app' });
       // An unknown product is absent on iOS and has an empty price on Android.
       const displayPrice = products?.[0]?.displayPrice ?? '';
@@ -42,21 +41,21 @@ export class ExpoBillingService implements BillingService {
 
   requestPurchase(productId: string): void {
     this.latestRequest = { productId };
-    this.connection
-      .runOperation(() => this.openPaymentSheet(productId))
-      .catch((error: unknown) => this.publishError(error));
+    runBillingOperation(() => this.openPaymentSheet(productId)).catch((error: unknown) =>
+      this.publishError(error),
+    );
   }
 
   acknowledgePurchase(productId: string): Promise<void> {
-    return this.connection.runOperation(() => finishPaidPurchase(productId));
+    return runBillingOperation(() => finishPaidPurchase(productId));
   }
 
   async queryPurchases(): Promise<readonly Purchase[]> {
-    return toPurchases(await this.connection.runOperation(() => Iap.getAvailablePurchases()));
+    return toPurchases(await runBillingOperation(() => Iap.getAvailablePurchases()));
   }
 
   restorePurchases(): Promise<void> {
-    return this.connection.runOperation(() => Iap.restorePurchases());
+    return runBillingOperation(() => Iap.restorePurchases());
   }
 
   subscribeToPurchaseUpdates(listener: (update: PurchaseUpdate) => void): () => void {

@@ -1,0 +1,20 @@
+import { initConnection } from 'expo-iap';
+
+import { toBillingError } from './toBillingError';
+import { BillingError } from '../../services/BillingService';
+
+/**
+ * Connects to the app store, then runs `operation`. Rejects only with `BillingError`. It connects
+ * every time, since Google Play can disconnect without an event and a live connection is reused.
+ */
+export async function runBillingOperation<Result>(
+  operation: () => Promise<Result>,
+): Promise<Result> {
+  try {
+    // iOS resolves to false when purchases are restricted.
+    if (!(await initConnection())) throw new BillingError('restricted');
+    return await operation();
+  } catch (error) {
+    throw toBillingError(error);
+  }
+}
