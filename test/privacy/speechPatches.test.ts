@@ -52,6 +52,14 @@ describe('the installed expo-speech', () => {
   test('does not fall back to the default voice on Android', () => {
     expect(source).toMatch(/setVoice\(voice\) != TextToSpeech\.SUCCESS\) \{[^}]*return\s*\}/);
   });
+
+  test('keeps its engine when the Android activity is recreated', () => {
+    expect(source).not.toContain('OnActivityDestroys');
+  });
+
+  test('does not throw when the Android engine cannot list its voices', () => {
+    expect(source).not.toContain('throw SpeechUnableToGetVoicesException');
+  });
 });
 
 test.each(['expo-speech', 'expo-speech-recognition'])(

@@ -65,9 +65,7 @@ export class ExpoSpeechSynthesizer implements SpeechSynthesizer {
   }
 
   private async refreshVoice(): Promise<Speech.Voice | undefined> {
-    // Android rejects if its engine cannot list voices, which is equivalent to having none.
-    const voices = await Speech.getAvailableVoicesAsync().catch(() => []);
-    this.voice = selectOfflineVoice(voices);
+    this.voice = selectOfflineVoice(await Speech.getAvailableVoicesAsync());
     return this.voice;
   }
 }
