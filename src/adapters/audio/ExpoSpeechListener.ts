@@ -1,6 +1,6 @@
 import { type PermissionResponse, PermissionStatus } from 'expo';
 import { ExpoSpeechRecognitionModule as recognizer } from 'expo-speech-recognition';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import type { AudioSession } from './AudioSession';
 import { closeMicrophone } from './closeMicrophone';
@@ -15,12 +15,18 @@ const MIN_ANDROID_API_LEVEL = 33;
 export class ExpoSpeechListener implements SpeechListener {
   private readonly audioSession: AudioSession;
   private isCapturing = false;
+  /** With Siri and Dictation turned off, iOS reports support but refuses every capture. */
+  private wasCaptureRefused = false;
 
   constructor(audioSession: AudioSession) {
     this.audioSession = audioSession;
     // On iOS an abort() just after start() can run first and leave the microphone open.
     recognizer.addListener('start', () => {
       if (!this.isCapturing) recognizer.abort();
+    });
+    // An adult who leaves the app can change the system settings.
+    AppState.addEventListener('change', () => {
+      this.wasCaptureRefused = false;
     });
   }
 
@@ -34,11 +40,9 @@ export class ExpoSpeechListener implements SpeechListener {
   }
 
   async getAvailability(): Promise<RecognitionAvailability> {
-    if (!recognizer.supportsOnDeviceRecognition()) return 'unsupported';
-    if (Platform.OS !== 'android') return 'available';
-    if (Platform.Version < MIN_ANDROID_API_LEVEL) return 'unsupported';
-    const { installedLocales } = await recognizer.getSupportedLocales({});
-    return installedLocales.includes(RECOGNITION_LOCALE) ? 'available' : 'speechPackMissing';
+    if (!hasOnDeviceRecognizer()) return 'unsupported';
+    if (Platform.OS === 'android' && !(await hasSpeechPack())) return 'speechPackMissing';
+    return this.wasCaptureRefused ? 'unsupported' : 'available';
   }
 
   async downloadSpeechPack(): Promise<void> {
@@ -49,7 +53,7 @@ export class ExpoSpeechListener implements SpeechListener {
     try {
       // Without permission, iOS's start() would show the system prompt to the child.
       if ((await this.getPermission()) !== 'granted') return 'unavailable';
-      if ((await this.getAvailability()) !== 'available') return 'unavailable';
+      if (!hasOnDeviceRecognizer()) return 'unavailable';
       return await this.audioSession.runCapture(() => this.captureAndCloseMicrophone(request));
     } catch {
       return 'failed';
@@ -60,7 +64,9 @@ export class ExpoSpeechListener implements SpeechListener {
     if (request.signal.aborted) return 'cancelled';
     this.isCapturing = true;
     try {
-      return await runRecognizer(request);
+      const outcome = await runRecognizer(request);
+      this.wasCaptureRefused = outcome === 'unavailable';
+      return outcome;
     } finally {
       this.isCapturing = false;
       await closeMicrophone();
@@ -68,6 +74,21 @@ export class ExpoSpeechListener implements SpeechListener {
   }
 }
 
+function hasOnDeviceRecognizer(): boolean {
+  if (Platform.OS === 'android' && Platform.Version < MIN_ANDROID_API_LEVEL) return false;
+  return recognizer.supportsOnDeviceRecognition();
+}
+
+/**
+ * Asks Android's on-device recognizer, which `start()` also uses. The query can reject or never
+ * settle, so a capture does not wait for it: without the pack, that recognizer reports an error.
+ */
+async function hasSpeechPack(): Promise<boolean> {
+  const { installedLocales } = await recognizer.getSupportedLocales({});
+  return installedLocales.includes(RECOGNITION_LOCALE);
+}
+
+/** Android reports an expired "Only this time" grant as denied, exactly like a first denial. */
 function toMicrophonePermission({ granted, status }: PermissionResponse): MicrophonePermission {
   if (granted) return 'granted';
   return status === PermissionStatus.UNDETERMINED ? 'unknown' : 'denied';

@@ -1,4 +1,4 @@
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import { AudioSession } from '../../../src/adapters/audio/AudioSession';
 import { ExpoSpeechListener } from '../../../src/adapters/audio/ExpoSpeechListener';
@@ -91,6 +91,19 @@ describe('permission', () => {
     expect(await getOutcome(capture)).toBe('unavailable');
     expect(recognizerMock.start).not.toHaveBeenCalled();
   });
+
+  test('does not start a capture that was aborted during the permission query', async () => {
+    let resolveQuery;
+    const query = new Promise((resolve) => (resolveQuery = resolve));
+    recognizerMock.getMicrophonePermissionsAsync.mockReturnValue(query);
+    const capture = await requestCapture();
+
+    await abortCapture(capture);
+    resolveQuery({ status: 'granted', granted: true });
+
+    expect(await capture.outcome).toBe('cancelled');
+    expect(recognizerMock.start).not.toHaveBeenCalled();
+  });
 });
 
 describe('on-device guarantee', () => {
@@ -134,8 +147,8 @@ describe('on-device guarantee', () => {
       expect(await listener.getAvailability()).toBe('speechPackMissing');
     });
 
-    test('does not start while the speech pack is missing', async () => {
-      recognizerMock.getSupportedLocales.mockResolvedValue({ installedLocales: [] });
+    test('does not start on API 32', async () => {
+      setApiLevel(32);
 
       await requestCapture();
 
@@ -157,26 +170,43 @@ describe('on-device guarantee', () => {
       expect(await listener.getAvailability()).toBe('available');
     });
 
-    test('fails without starting when the locale query rejects', async () => {
-      recognizerMock.getSupportedLocales.mockRejectedValue(new Error('error_8'));
+    test.each([
+      ['rejects', () => Promise.reject(new Error('error_14'))],
+      ['never settles', () => new Promise(() => {})],
+    ])('starts although the locale query %s', async (_, queryLocales) => {
+      recognizerMock.getSupportedLocales.mockImplementation(queryLocales);
 
-      const capture = await requestCapture();
+      await requestCapture();
 
-      expect(await getOutcome(capture)).toBe('failed');
-      expect(recognizerMock.start).not.toHaveBeenCalled();
+      expect(recognizerMock.start).toHaveBeenCalledTimes(1);
     });
+  });
+});
 
-    test('does not start when it was aborted during a slow locale query', async () => {
-      let resolveQuery;
-      const query = new Promise((resolve) => (resolveQuery = resolve));
-      recognizerMock.getSupportedLocales.mockReturnValue(query);
-      const capture = await requestCapture();
+describe('after the recognizer refused a capture', () => {
+  beforeEach(async () => {
+    await requestCapture();
+    await emitEvent('error', { error: 'service-not-allowed' });
+    await emitEvent('end');
+  });
 
-      await abortCapture(capture);
-      resolveQuery({ installedLocales: ['en-US'] });
+  test('recognition is unsupported', async () => {
+    expect(await listener.getAvailability()).toBe('unsupported');
+  });
 
-      expect(await capture.outcome).toBe('cancelled');
-      expect(recognizerMock.start).not.toHaveBeenCalled();
+  test('recognition is available again after an app switch', async () => {
+    const [, emitAppState] = AppState.addEventListener.mock.lastCall;
+
+    emitAppState('background');
+
+    expect(await listener.getAvailability()).toBe('available');
+  });
+
+  describeOnPlatform('android', () => {
+    test('a missing speech pack is reported as the cause', async () => {
+      recognizerMock.getSupportedLocales.mockResolvedValue({ installedLocales: [] });
+
+      expect(await listener.getAvailability()).toBe('speechPackMissing');
     });
   });
 });
