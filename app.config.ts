@@ -94,6 +94,7 @@ const plugins: ExpoConfig['plugins'] = [
   ],
   './plugins/withAndroidBackupRules',
   './plugins/withAndroidPhonePortraitLock',
+  './plugins/withIosSourceMap',
   './plugins/withoutMlKitMetrics',
 ];
 
