@@ -89,6 +89,7 @@ const states: Omit<AppState, 'audience'>[] = [
   },
   {
     name: 'word-list-editor-50-words',
+    isTransient: true,
     async reach(page) {
       await openStoredList(page, createWords(50));
       await expect(async () => {
@@ -128,6 +129,7 @@ const states: Omit<AppState, 'audience'>[] = [
   { name: 'worksheet-alphabet', reach: (page) => openWorksheet(page, /^Alphabet/) },
   {
     name: 'worksheet-locked-levels',
+    isTransient: true,
     async reach(page) {
       await openWorksheet(page, /^Alphabet/, { settings: { letterCase: 'lower' } });
       await page.getByText('See the full version').scrollIntoViewIfNeeded();

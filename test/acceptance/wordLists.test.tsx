@@ -5,7 +5,13 @@ import { pressBack } from '../support/app/pressBack';
 import { pressButton } from '../support/app/pressButton';
 import { restartApp } from '../support/app/renderApp';
 import { openLevel } from '../support/levelPlay/playLevel';
-import { enterText, getRowTexts, openNewList, openStoredList, openWordLists } from '../support/wordLists/editWordList';
+import {
+  enterText,
+  getRowTexts,
+  openNewList,
+  openStoredList,
+  openWordLists,
+} from '../support/wordLists/editWordList';
 
 const playedFamilyList = {
   wordLists: [{ name: 'Family', words: ['Mia', 'Sam'] }],
@@ -65,15 +71,18 @@ test('a name that another list has blocks Save', async () => {
 test.each([
   ['keeps', 'MIA', '2 words · 1 done'],
   ['resets', 'Mya', '2 words · 0 done'],
-])('saving %s the progress of Mia when it is changed to %s', async (_outcome, text, expectedSummary) => {
-  await openWordLists(playedFamilyList);
-  await pressButton('Edit Family');
-  await enterText('Word 1', text);
+])(
+  'saving %s the progress of Mia when it is changed to %s',
+  async (_outcome, text, expectedSummary) => {
+    await openWordLists(playedFamilyList);
+    await pressButton('Edit Family');
+    await enterText('Word 1', text);
 
-  await pressButton('Save');
+    await pressButton('Save');
 
-  expect(screen.getByText(expectedSummary)).toBeOnTheScreen();
-});
+    expect(screen.getByText(expectedSummary)).toBeOnTheScreen();
+  },
+);
 
 describe('when the device cannot store the list', () => {
   async function failSave() {

@@ -145,7 +145,18 @@ describe('pasting', () => {
     expect(screen.getByLabelText('Words to add')).toHaveProp('value', text);
   });
 
-  test('going back from the paste view returns to the draft', async () => {
+  test('discarding pasted text returns to the draft', async () => {
+    await openStoredList(['Mia']);
+    await pressButton('Paste a list');
+    await enterText('Words to add', 'cat');
+    await pressButton('Close');
+
+    await pressButton('Discard changes');
+
+    expect(getRowTexts()).toEqual(['Mia']);
+  });
+
+  test('going back from an empty paste view returns to the draft', async () => {
     await openNewList();
     await enterText('Word 1', 'Mia');
     await pressButton('Paste a list');

@@ -10,7 +10,7 @@ const wordCountLimit = `A list holds up to ${MAX_WORD_COUNT} words.`;
 
 export const wordListsStrings = {
   title: 'My Word Lists',
-  introduction: 'Your child finds these under My Words on the home screen.',
+  introduction: 'Your child plays these under My Words.',
   emptyTitle: 'Add the words that matter',
   emptyMessage:
     'Family names, pets or this week’s spelling words. Each one becomes a level to hear, say and write.',
@@ -66,6 +66,7 @@ export const pasteStrings = {
   help: 'Paste words from a message or a spreadsheet, one per line or with commas between them. Bullets and numbering are left out.',
   fieldLabel: 'Words to add',
   placeholder: '1. cat\n2. dog\n3. ice cream',
+  discardMessage: 'These words haven’t been added to the list yet.',
   found: 'Words found',
   formatAddLabel: (wordCount: number): string =>
     wordCount === 0 ? 'Add words' : `Add ${formatCount(wordCount, 'word')}`,

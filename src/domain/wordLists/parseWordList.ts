@@ -4,7 +4,7 @@ const LINE_END_PATTERN = /[\n\v\f\r\u0085\u2028\u2029]/;
 /** Tabs, commas and semicolons, with their full-width, ideographic and Arabic forms. */
 const SEPARATOR_PATTERN = /[\t,;\uFF0C\uFF1B\u3001\u060C\u061B]/;
 
-// Every pattern below is anchored at the start, which keeps parsing linear in the text length.
+// Each pattern with a repetition is anchored at the start, which keeps parsing linear in time.
 const MARKER_PATTERNS = [
   // Bullets. U+F0A7 and U+F0B7 are the ones that Microsoft Word copies.
   /^[•◦‣⁃∙·●○■□▪▫◆►▸➢➤→✓✔☐★\u30FB\uF0A7\uF0B7]\uFE0F?/,

@@ -11,7 +11,7 @@ const INITIAL_SCALE = 0.46;
 
 const CRAYON_PATH = 'M47 -2H53L61 20H64V96Q64 100 60 100H40Q36 100 36 96V20H39Z';
 const CRAYON_WRAPPER_PATH =
-  'M36 29H64M36 34H64M36 86H64M36 91H64M50 44A7 16 0 0 0 50 76A7 16 0 0 0 50 44';
+  'M36 29H64V34H36ZM36 86H64V91H36ZM50 44A7 16 0 0 0 50 76A7 16 0 0 0 50 44';
 const TILE_PATH =
   'M30 10H70A20 20 0 0 1 90 30V70A20 20 0 0 1 70 90H30A20 20 0 0 1 10 70V30A20 20 0 0 1 30 10Z';
 
@@ -52,7 +52,7 @@ function drawCrayon(fill: string): DrawingPath[] {
   };
   return [
     { ...outline, d: CRAYON_PATH, fill },
-    { ...outline, d: CRAYON_WRAPPER_PATH },
+    { ...outline, d: CRAYON_WRAPPER_PATH, fill: worksheetPalette.paper },
   ];
 }
 

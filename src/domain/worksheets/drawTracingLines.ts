@@ -14,7 +14,7 @@ const TRACING_LINE_TOP = 12;
 const EMPTY_LINE_TOP = 182;
 const HEIGHT = 316;
 
-const START_DOT_PATH = 'M-4.5 0a4.5 4.5 0 1 0 9 0a4.5 4.5 0 1 0 -9 0';
+const START_DOT_PATH = 'M-5 0a5 5 0 1 0 10 0a5 5 0 1 0 -10 0';
 const ARROW_PATH = 'M0 0H16M23 0L16 -4V4Z';
 
 /**
@@ -62,7 +62,7 @@ function drawDottedGlyph(character: string, x: number): DrawingPath {
     d: getGlyph(character).strokePaths.join(''),
     transform: `translate(${x} ${TRACING_LINE_TOP})`,
     stroke: worksheetPalette.dots,
-    strokeWidth: 4.6,
+    strokeWidth: 5,
     strokeDasharray: '0.1 9.85',
   };
 }

@@ -1,5 +1,6 @@
 /** Dark enough to survive a grayscale printer, and light enough for a pencil to stand out. */
 export const worksheetPalette = {
+  paper: '#FFFFFF',
   text: '#2B2350',
   secondaryText: '#655E8A',
   border: '#D9D3EE',

@@ -1,46 +1,47 @@
-import { type ReactElement, useCallback, useState } from 'react';
-import { type Control, useWatch } from 'react-hook-form';
+import { type ReactElement, useCallback, useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { useBackInterceptor } from './useBackInterceptor';
 import { ConfirmationDialog } from '../../components/adult/ConfirmationDialog';
 import { editorStrings } from '../../content/strings/wordListStrings';
-import { hasUnsavedChanges, type ListForm } from '../../domain/wordLists/listForm';
+import { useStores } from '../../stores/useStores';
 
 interface DiscardGuardProps {
-  readonly control: Control<ListForm>;
-  readonly savedForm: ListForm;
-  readonly onDiscard: () => void;
+  readonly hasChanges: boolean;
+  readonly message: string;
+  /** Closes a view inside the screen. Without it, going back closes the screen. */
+  readonly onClose?: () => void;
 }
 
-/** Asks before going back with unsaved changes. */
+/** Asks before going back with unsaved changes. Render at most one at a time. */
 export function DiscardGuard({
-  control,
-  savedForm,
-  onDiscard,
+  hasChanges,
+  message,
+  onClose,
 }: DiscardGuardProps): ReactElement | null {
-  const isChanged = useWatch({
-    control,
-    compute: (form: ListForm) => hasUnsavedChanges(form, savedForm),
-  });
+  const { navigation } = useStores();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const openDialog = useCallback(() => {
     Keyboard.dismiss();
     setIsDialogOpen(true);
   }, []);
+  const interceptor = hasChanges ? openDialog : (onClose ?? null);
+  const closeView = onClose ?? navigation.closeScreen;
 
-  useBackInterceptor(isChanged ? openDialog : null);
+  useEffect(() => {
+    navigation.setBackInterceptor(interceptor);
+    return () => navigation.setBackInterceptor(null);
+  }, [navigation, interceptor]);
 
   if (!isDialogOpen) return null;
   return (
     <ConfirmationDialog
       title={editorStrings.discardTitle}
-      message={editorStrings.discardMessage}
+      message={message}
       confirmLabel={editorStrings.discardConfirm}
       cancelLabel={editorStrings.discardCancel}
       onConfirm={() => {
         setIsDialogOpen(false);
-        onDiscard();
+        closeView();
       }}
       onCancel={() => setIsDialogOpen(false)}
     />

@@ -77,7 +77,7 @@ export function HintField({ control, index, onFocus }: HintFieldProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  summary: { minHeight: controlSizes.adult, justifyContent: 'center' },
+  summary: { minHeight: controlSizes.adult, justifyContent: 'center', paddingVertical: spacing.sm },
   editor: { gap: spacing.xs, paddingVertical: spacing.md },
   text: { paddingHorizontal: spacing.xs },
 });

@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { DiscardGuard } from './DiscardGuard';
 import { TextField } from './TextField';
-import { useBackInterceptor } from './useBackInterceptor';
 import { AdultButton } from '../../components/adult/AdultButton';
 import { AdultScreen } from '../../components/adult/AdultScreen';
 import { AdultScrollView } from '../../components/adult/AdultScrollView';
@@ -12,6 +12,7 @@ import { SectionTitle } from '../../components/adult/SectionTitle';
 import { accents, radii, spacing } from '../../components/theme';
 import { pasteStrings } from '../../content/strings/wordListStrings';
 import { evaluatePaste, type PasteResult } from '../../domain/wordLists/evaluatePaste';
+import { useStores } from '../../stores/useStores';
 
 interface PasteViewProps {
   readonly initialText: string;
@@ -27,12 +28,11 @@ export function PasteView({
   onAdd,
   onClose,
 }: PasteViewProps): ReactElement {
+  const { navigation } = useStores();
   const [text, setText] = useState(initialText);
   const result = evaluatePaste(text, existingWordCount);
   const entries = result.status === 'accepted' ? result.entries : [];
   const errorMessage = getErrorMessage(result);
-
-  useBackInterceptor(onClose);
 
   const footer = (
     <>
@@ -46,11 +46,14 @@ export function PasteView({
   );
 
   return (
-    <AdultScreen title={pasteStrings.title} backIcon="close" onBack={onClose} footer={footer}>
+    <AdultScreen
+      title={pasteStrings.title}
+      backIcon="close"
+      onBack={navigation.goBack}
+      footer={footer}
+    >
       <AdultScrollView>
-        <AdultText variant="caption" style={styles.help}>
-          {pasteStrings.help}
-        </AdultText>
+        <SectionTitle title={pasteStrings.fieldLabel} />
         <TextField
           accessibilityLabel={pasteStrings.fieldLabel}
           placeholder={pasteStrings.placeholder}
@@ -63,6 +66,9 @@ export function PasteView({
           onChangeText={setText}
           style={styles.field}
         />
+        <AdultText variant="caption" style={styles.help}>
+          {pasteStrings.help}
+        </AdultText>
         {entries.length > 0 && <SectionTitle title={pasteStrings.found} />}
         <View style={styles.entries}>
           {entries.map((entry, index) => (
@@ -74,6 +80,11 @@ export function PasteView({
           ))}
         </View>
       </AdultScrollView>
+      <DiscardGuard
+        hasChanges={text.trim() !== ''}
+        message={pasteStrings.discardMessage}
+        onClose={onClose}
+      />
     </AdultScreen>
   );
 }

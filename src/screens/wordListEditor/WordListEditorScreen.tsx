@@ -1,15 +1,15 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { DiscardGuard } from './DiscardGuard';
+import { ListDiscardGuard } from './ListDiscardGuard';
 import { PasteView } from './PasteView';
+import { SaveFailureNotice } from './SaveFailureNotice';
 import { useListEditor } from './useListEditor';
 import { WordRowList } from './WordRowList';
 import { AdultButton } from '../../components/adult/AdultButton';
 import { AdultScreen } from '../../components/adult/AdultScreen';
-import { NoticeBanner } from '../../components/adult/NoticeBanner';
 import { colors } from '../../components/theme';
 import { editorStrings } from '../../content/strings/wordListStrings';
 import {
@@ -39,19 +39,14 @@ export function WordListEditorScreen({ listId }: WordListEditorScreenProps): Rea
   const saveList = (values: ListForm): void => {
     // Validation is asynchronous, so a second tap can arrive after the first closed the editor.
     if (navigation.currentRoute?.name !== 'WordListEditor') return;
+    Keyboard.dismiss();
     if (wordLists.saveList(toListDraft(listId, values))) navigation.closeScreen();
     else setHasSaveFailed(true);
   };
 
   const footer = (
     <>
-      {hasSaveFailed && (
-        <NoticeBanner
-          tone="error"
-          title={editorStrings.saveFailedTitle}
-          message={editorStrings.saveFailedMessage}
-        />
-      )}
+      {hasSaveFailed && <SaveFailureNotice />}
       <AdultButton
         label={editorStrings.save}
         onPress={form.handleSubmit(saveList, editor.showFirstError)}
@@ -73,11 +68,7 @@ export function WordListEditorScreen({ listId }: WordListEditorScreenProps): Rea
           footer={footer}
         >
           <WordRowList editor={editor} />
-          <DiscardGuard
-            control={form.control}
-            savedForm={savedForm}
-            onDiscard={navigation.closeScreen}
-          />
+          <ListDiscardGuard control={form.control} savedForm={savedForm} />
         </AdultScreen>
       ) : (
         <PasteView

@@ -104,7 +104,7 @@ export const WordRowCard = memo(function WordRowCard({
 const styles = StyleSheet.create({
   card: { marginBottom: spacing.md, padding: 0, paddingTop: spacing.md },
   draggedCard: { boxShadow: shadows.button },
-  controls: { flexDirection: 'row', alignItems: 'center' },
+  controls: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.xs },
   field: { flex: 1 },
   details: { paddingLeft: controlSizes.adult, paddingRight: spacing.md },
   error: { alignItems: 'flex-start', gap: spacing.sm, paddingTop: spacing.sm },

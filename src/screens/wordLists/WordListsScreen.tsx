@@ -41,7 +41,8 @@ export const WordListsScreen = observer(function WordListsScreen(): ReactElement
         </AdultScrollView>
       ) : (
         <FlatList
-          data={catalog.lists}
+          // Newest first, so that a list is in view as soon as it is created.
+          data={[...catalog.lists].reverse()}
           keyExtractor={(list) => list.content.id}
           contentContainerStyle={[columnStyle, styles.content]}
           ListHeaderComponent={

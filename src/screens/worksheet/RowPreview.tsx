@@ -5,7 +5,7 @@ import Svg, { Path } from 'react-native-svg';
 import { AdultCard } from '../../components/adult/AdultCard';
 import { AdultText } from '../../components/adult/AdultText';
 import { Picture } from '../../components/Picture';
-import { colors, radii, spacing } from '../../components/theme';
+import { spacing } from '../../components/theme';
 import { worksheetStrings } from '../../content/strings/worksheetStrings';
 import type { Level } from '../../domain/levels/level';
 import type { LetterCase } from '../../domain/settings/settings';
@@ -13,6 +13,8 @@ import { createWorksheetRow } from '../../domain/worksheets/createWorksheetRow';
 import type { Drawing } from '../../domain/worksheets/drawing';
 
 const PICTURE_SIZE = 64;
+/** A phone shows the row at a third of its printed size, where the printed strokes would fade. */
+const STROKE_SCALE = 1.5;
 
 interface RowPreviewProps {
   readonly level: Level;
@@ -53,7 +55,14 @@ function DrawingPaths({ drawing }: { readonly drawing: Drawing }): ReactElement 
   return (
     <Svg width="100%" height="100%" viewBox={`0 0 ${drawing.width} ${drawing.height}`}>
       {drawing.paths.map((path, index) => (
-        <Path key={index} fill="none" strokeLinecap="round" strokeLinejoin="round" {...path} />
+        <Path
+          key={index}
+          fill="none"
+          strokeLinecap="round"
+          strokeLinejoin="round"
+          {...path}
+          strokeWidth={path.strokeWidth * STROKE_SCALE}
+        />
       ))}
     </Svg>
   );
@@ -61,15 +70,7 @@ function DrawingPaths({ drawing }: { readonly drawing: Drawing }): ReactElement 
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.md,
-    borderWidth: 2,
-    borderColor: colors.border,
-    borderRadius: radii.control,
-  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   picture: { width: PICTURE_SIZE, height: PICTURE_SIZE },
   imageFrame: { position: 'absolute' },
   lines: { flex: 1, aspectRatio: 3 },

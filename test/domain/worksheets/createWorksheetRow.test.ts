@@ -1,5 +1,5 @@
-import { createCustomLevel } from '../../../src/domain/wordLists/createCustomLevel';
 import { getGlyph } from '../../../src/domain/ink/glyphTable';
+import { createCustomLevel } from '../../../src/domain/wordLists/createCustomLevel';
 import { createWorksheetRow } from '../../../src/domain/worksheets/createWorksheetRow';
 import { findLevel } from '../../support/domainBuilders';
 
