@@ -1,17 +1,22 @@
 import { findCentroids, getCentroid } from './findCentroids';
-import { getCompleteGuides, getGuidesWithoutOneStroke, getTruncatedGuides } from './guideVariants';
-import { truncateInk } from './inkTransforms';
+import {
+  getCompleteGuides,
+  getGuidesWithoutOneStroke,
+  getLongStemmedForms,
+  getTruncatedGuides,
+} from './guideVariants';
+import { fitToGuide, truncateInk } from './inkTransforms';
 import type { InkSample } from './readInkSamples';
 import { simulateTraces } from './simulateTraces';
 import { extractFeatures, type Features } from '../../src/domain/ink/extractFeatures';
 import { extractSkeleton } from '../../src/domain/ink/extractSkeleton';
-import { getGuideStrokes } from '../../src/domain/ink/getGuideStrokes';
 import type { GlyphModel } from '../../src/domain/ink/glyphModel';
 import { glyphCharacters } from '../../src/domain/ink/glyphTable';
 import type { Stroke } from '../../src/domain/ink/stroke';
 import { encodeTemplate, getBestSimilarity, type Template } from '../../src/domain/ink/template';
 
 const COMPLETE_CENTROID_COUNT = 8;
+const LONG_STEMMED_CENTROID_COUNT = 3;
 const PARTIAL_CENTROID_COUNT = 3;
 const CONFUSABLE_CHARACTER_COUNT = 20;
 
@@ -31,18 +36,25 @@ interface GlyphClass {
 }
 
 export function fitGlyphModels(samples: readonly InkSample[]): Record<string, GlyphModel> {
-  const classes = glyphCharacters.map((character) => {
-    const inks = samples.filter(({ label }) => label === character).map(({ strokes }) => strokes);
-    const guideVectors = [
-      getFeatures(getGuideStrokes(character)),
-      ...getCompleteGuides(character).map(getTraceCentroid),
-    ];
-    const centroids = findCentroids(inks.map(getFeatures), COMPLETE_CENTROID_COUNT);
-    return { character, inks, guideVectors, completeVectors: [...guideVectors, ...centroids] };
-  });
+  const classes = glyphCharacters.map((character) => createGlyphClass(character, samples));
   return Object.fromEntries(
     classes.map((glyphClass) => [glyphClass.character, fitGlyphModel(glyphClass, classes)]),
   );
+}
+
+function createGlyphClass(character: string, samples: readonly InkSample[]): GlyphClass {
+  const guides = getCompleteGuides(character);
+  const guideVectors = [...guides.map(getFeatures), ...guides.map(getTraceCentroid)];
+  const inks = samples
+    .filter(({ label }) => label === character)
+    .map(({ strokes }) => fitToGuide(strokes, character));
+  const longStemmedInks = inks.flatMap((strokes) => getLongStemmedForms(strokes, character));
+  const completeVectors = [
+    ...guideVectors,
+    ...findCentroids(inks.map(getFeatures), COMPLETE_CENTROID_COUNT),
+    ...findCentroids(longStemmedInks.map(getFeatures), LONG_STEMMED_CENTROID_COUNT),
+  ];
+  return { character, inks, guideVectors, completeVectors };
 }
 
 function fitGlyphModel(glyphClass: GlyphClass, classes: readonly GlyphClass[]): GlyphModel {

@@ -1,4 +1,4 @@
-import { lengthenStems, reverseInk, truncateInk } from './inkTransforms';
+import { fitToGuide, lengthenStems, reverseInk, truncateInk } from './inkTransforms';
 import { getGuideStrokes } from '../../src/domain/ink/getGuideStrokes';
 import { isDotted, isStrokeRequired } from '../../src/domain/ink/glyphTraits';
 import type { Stroke } from '../../src/domain/ink/stroke';
@@ -18,10 +18,15 @@ export function getCompleteGuides(character: string): (readonly Stroke[])[] {
   if (requiredStrokes.length < guideStrokes.length) {
     variants.push(requiredStrokes);
   }
-  if (STEMMED_CHARACTERS.includes(character)) {
-    variants.push(lengthenStems(guideStrokes, CHILD_STEM_FACTOR));
+  return [...variants, ...getLongStemmedForms(guideStrokes, character)];
+}
+
+/** Returns `strokes` in a young child's proportions, or nothing if `character` has no stem to lengthen. */
+export function getLongStemmedForms(strokes: readonly Stroke[], character: string): Stroke[][] {
+  if (!STEMMED_CHARACTERS.includes(character)) {
+    return [];
   }
-  return variants;
+  return [fitToGuide(lengthenStems(strokes, CHILD_STEM_FACTOR), character)];
 }
 
 /** A missing dot has its own check, so i and j have no such variant. */

@@ -9,6 +9,7 @@ import { transformSegments } from './segment';
 import {
   CLEAR_SIMILARITY,
   createShape,
+  getPartialSimilarity,
   resemblesCharacter,
   resemblesCompleteForm,
   resemblesPartialForm,
@@ -22,6 +23,8 @@ export type GlyphAssessment =
 // Fractions of the guide size.
 const MIN_GLYPH_SIZE = 0.42;
 const MAX_FLICK_SIZE = 0.3;
+
+const MIN_REVERSAL_SIMILARITY = 0.91;
 
 /** Judges `strokes`, in glyph units, as one `character` in one case. Stroke order and direction are ignored. */
 export function assessGlyph(strokes: readonly Stroke[], character: string): GlyphAssessment {
@@ -41,11 +44,7 @@ export function assessGlyph(strokes: readonly Stroke[], character: string): Glyp
   if (mirrorImage === null && isWholeGlyph(shape)) {
     return 'matched';
   }
-  if (
-    mirrorImage !== null &&
-    mirrorImage.similarity >= CLEAR_SIMILARITY &&
-    isWholeGlyph(mirrorImage)
-  ) {
+  if (mirrorImage !== null && isClearReversal(shape, mirrorImage)) {
     return 'mirrored';
   }
   return isPartialGlyph(shape) ? 'incomplete' : 'mismatched';
@@ -59,6 +58,11 @@ function findCloserMirrorImage({ skeleton, guide, similarity }: Shape): Shape | 
   const segments = transformSegments(skeleton.segments, { scaleX: -1 });
   const mirrorImage = createShape({ ...skeleton, segments }, guide);
   return mirrorImage.similarity > similarity ? mirrorImage : null;
+}
+
+function isClearReversal(shape: Shape, mirrorImage: Shape): boolean {
+  const minSimilarity = Math.max(MIN_REVERSAL_SIMILARITY, getPartialSimilarity(shape));
+  return mirrorImage.similarity >= minSimilarity && isWholeGlyph(mirrorImage);
 }
 
 function isWholeGlyph(shape: Shape): boolean {

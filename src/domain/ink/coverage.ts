@@ -1,7 +1,7 @@
 import { getParallelism, getWeightedMean, type Segment } from './segment';
 
-/** A segment that crosses another at more than about 40 degrees does not cover it. */
-const MIN_PARALLELISM = 0.76;
+/** A segment that crosses another at more than 45 degrees does not cover it. */
+const MIN_PARALLELISM = Math.SQRT1_2;
 
 /** Returns the nearest of `candidates` that runs along `segment` within `radius`, if there is one. */
 export function findCoveringSegment(

@@ -4,11 +4,14 @@ import type { Segment } from './segment';
 const GRID_SIZE = 6;
 /** The distance from the origin to the outermost cell centers, in standard deviations. */
 const GRID_RADIUS = 1.8;
-/** The standard deviation and the cutoff of the Gaussian blur, in cells. */
+/** The standard deviation of the Gaussian blur, in cells. */
 const BLUR_DEVIATION = 0.55;
-const BLUR_RADIUS = 1.5;
 /** Horizontal, vertical and the two diagonals. */
 const ORIENTATION_COUNT = 4;
+/** An even exponent. A ruled line leaks into adjacent orientations, so it resembles a wobbly one. */
+const ORIENTATION_SHARPNESS = 8;
+/** Smaller weights are dropped, which keeps the features sparse and quick to compare. */
+const MIN_WEIGHT = 0.025;
 
 /** A unit vector, so that the dot product of two is their cosine similarity. All 0 for no ink. */
 export type Features = readonly number[];
@@ -44,21 +47,22 @@ function getCellWeights(coordinate: number): BinWeight[] {
   const position = ((coordinate / GRID_RADIUS + 1) / 2) * (GRID_SIZE - 1);
   const weights: BinWeight[] = [];
   for (let index = 0; index < GRID_SIZE; index++) {
-    const distance = Math.abs(index - position);
-    if (distance < BLUR_RADIUS) {
-      weights.push({ index, weight: Math.exp(-0.5 * (distance / BLUR_DEVIATION) ** 2) });
+    const weight = Math.exp(-0.5 * ((index - position) / BLUR_DEVIATION) ** 2);
+    if (weight > MIN_WEIGHT) {
+      weights.push({ index, weight });
     }
   }
   return weights;
 }
 
-/** Divides a segment between the two nearest orientations. */
 function getOrientationWeights({ directionX, directionY }: Segment): BinWeight[] {
-  const position = (Math.atan2(directionY, directionX) / Math.PI + 1) * ORIENTATION_COUNT;
-  const lowerIndex = Math.floor(position);
-  const fraction = position - lowerIndex;
-  return [
-    { index: lowerIndex % ORIENTATION_COUNT, weight: 1 - fraction },
-    { index: (lowerIndex + 1) % ORIENTATION_COUNT, weight: fraction },
-  ];
+  const angle = Math.atan2(directionY, directionX);
+  const weights: BinWeight[] = [];
+  for (let index = 0; index < ORIENTATION_COUNT; index++) {
+    const weight = Math.cos(angle - (Math.PI * index) / ORIENTATION_COUNT) ** ORIENTATION_SHARPNESS;
+    if (weight > MIN_WEIGHT) {
+      weights.push({ index, weight });
+    }
+  }
+  return weights;
 }

@@ -1,5 +1,5 @@
+import { getInkBounds } from './getInkBounds';
 import { getInkLength } from './getInkLength';
-import { getInkSize } from './getInkSize';
 import { createSegments, getParallelism, isBesideSegment, type Segment } from './segment';
 import { separateDot } from './separateDot';
 import { smoothStroke } from './smoothStroke';
@@ -14,8 +14,9 @@ const MAX_SMOOTHING_RADIUS = 0.09;
 const SEGMENT_LENGTH = 0.1;
 const DOT_LENGTH = 0.15;
 const MAX_DOT_DISTANCE = 0.28;
-const MAX_RETRACE_DISTANCE = 0.05;
 
+/** A fraction of the ink height. */
+const MAX_RETRACE_DISTANCE = 0.05;
 const MIN_RETRACE_PARALLELISM = 0.8;
 
 /** The shape of some ink, without its jitter, retraces, stroke order and stroke direction. */
@@ -24,13 +25,15 @@ export interface Skeleton {
   readonly hasDot: boolean;
   /** The longer side of the bounding box. */
   readonly size: number;
+  readonly height: number;
   /** The length of the smoothed ink, retraces included. */
   readonly inkLength: number;
 }
 
 export function extractSkeleton(strokes: readonly Stroke[]): Skeleton {
   const { body, dot } = separateDot(strokes);
-  const size = getInkSize(dot === null ? body : [...body, [{ ...dot, t: 0 }]]);
+  const { width, height } = getInkBounds(dot === null ? body : [...body, [{ ...dot, t: 0 }]]);
+  const size = Math.max(width, height);
   const smoothingRadius = Math.min(
     Math.max(JITTER_RADIUS, MIN_SMOOTHING_RADIUS * size),
     MAX_SMOOTHING_RADIUS * size,
@@ -39,7 +42,7 @@ export function extractSkeleton(strokes: readonly Stroke[]): Skeleton {
   const segments: Segment[] = [];
   for (const stroke of smoothedStrokes) {
     for (const segment of createSegments(stroke, SEGMENT_LENGTH * size)) {
-      if (!isRetrace(segment, segments, MAX_RETRACE_DISTANCE * size)) {
+      if (!isRetrace(segment, segments, MAX_RETRACE_DISTANCE * height)) {
         segments.push(segment);
       }
     }
@@ -47,7 +50,7 @@ export function extractSkeleton(strokes: readonly Stroke[]): Skeleton {
   if (dot !== null) {
     segments.push(createDotSegment(dot, segments, size));
   }
-  return { segments, hasDot: dot !== null, size, inkLength: getInkLength(smoothedStrokes) };
+  return { segments, hasDot: dot !== null, size, height, inkLength: getInkLength(smoothedStrokes) };
 }
 
 function isRetrace(

@@ -14,8 +14,9 @@ const MAX_INK_DISTANCE = 15;
 const MARGIN_ALONG = 8;
 const MARGIN_ACROSS = 3.5;
 
-// In guide points.
-const MIN_GAP_POINT_COUNT = 5;
+const MIN_END_GAP_POINT_COUNT = 6;
+/** Longer than the gap that a cut corner leaves. */
+const MIN_INNER_GAP_POINT_COUNT = 13;
 /** Less progress than this is the ink of another stroke that touches this one's start. */
 const MIN_PROGRESS_POINT_COUNT = 7;
 
@@ -73,9 +74,9 @@ function findGapIndex(coverage: readonly boolean[]): number | null {
   for (const [index, isCovered] of coverage.entries()) {
     if (isCovered) {
       gapIndex = index + 1;
-    } else if (index + 1 - gapIndex >= MIN_GAP_POINT_COUNT) {
+    } else if (index + 1 - gapIndex >= MIN_INNER_GAP_POINT_COUNT) {
       return gapIndex;
     }
   }
-  return null;
+  return coverage.length - gapIndex >= MIN_END_GAP_POINT_COUNT ? gapIndex : null;
 }

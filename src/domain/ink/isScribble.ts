@@ -9,6 +9,8 @@ const MAX_GUIDE_LENGTHS = 6.5;
 
 /** Skeleton length per size. M, the densest guide, has about 4. */
 const MAX_GLYPH_DENSITY = 4.2;
+/** M and W span their height 4 times; a zigzag does so more often. */
+const MAX_VERTICAL_PASS_COUNT = 5.5;
 
 /** In standard deviations of the ink. */
 const RETRACE_RADIUS = 0.38;
@@ -16,12 +18,23 @@ const MIN_RETRACED_FRACTION = 0.85;
 
 /** Tells whether `skeleton` has more ink than a glyph, other than by a few retraces of `guide`. */
 export function isScribble(skeleton: Skeleton, guide: Guide): boolean {
-  const { segments, size, inkLength } = skeleton;
+  const { size, inkLength } = skeleton;
   if (inkLength > MAX_GUIDE_LENGTHS * guide.length * Math.max(1, size / guide.size)) {
     return true;
   }
-  const skeletonLength = segments.reduce((sum, { length }) => sum + length, 0);
-  return skeletonLength > MAX_GLYPH_DENSITY * size && !isLooseRetrace(skeleton, guide);
+  return isDense(skeleton) && !isLooseRetrace(skeleton, guide);
+}
+
+function isDense({ segments, size, height }: Skeleton): boolean {
+  let totalLength = 0;
+  let verticalLength = 0;
+  for (const { length, directionY } of segments) {
+    totalLength += length;
+    verticalLength += length * Math.abs(directionY);
+  }
+  return (
+    totalLength > MAX_GLYPH_DENSITY * size || verticalLength > MAX_VERTICAL_PASS_COUNT * height
+  );
 }
 
 /** Retraces that are too far apart for the skeleton to merge still run along the guide. */

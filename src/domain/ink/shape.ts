@@ -5,13 +5,15 @@ import { isDotted } from './glyphTraits';
 import type { Guide } from './guide';
 import { getBestSimilarity } from './template';
 
-const MIN_SIMILARITY = 0.79;
+const MIN_SIMILARITY = 0.8;
 /** From this similarity on, a shape is clear enough to excuse extra ink and a close competitor. */
-export const CLEAR_SIMILARITY = 0.88;
-const MIN_PARTIAL_SIMILARITY = 0.91;
+export const CLEAR_SIMILARITY = 0.89;
+const MIN_PARTIAL_SIMILARITY = 0.92;
 
-// How far another reading may lead before it wins.
-const OTHER_CHARACTER_TOLERANCE = 0.035;
+// How far the similarity to another character may exceed that to a complete or a partial form.
+const COMPLETE_FORM_TOLERANCE = 0.035;
+const PARTIAL_FORM_TOLERANCE = 0.05;
+/** How far the similarity to truncated samples may exceed that to a complete form. */
 const PARTIAL_SAMPLE_TOLERANCE = 0.012;
 
 /** Ink length per size, beyond the guide's own. */
@@ -36,7 +38,7 @@ export function createShape(skeleton: Skeleton, guide: Guide): Shape {
 export function resemblesCharacter(shape: Shape): boolean {
   const { skeleton, guide, similarity } = shape;
   if (similarity >= CLEAR_SIMILARITY) {
-    return !resemblesOtherCharacter(shape, similarity + OTHER_CHARACTER_TOLERANCE);
+    return !resemblesOtherCharacter(shape, similarity + COMPLETE_FORM_TOLERANCE);
   }
   const extraDensity = skeleton.inkLength / skeleton.size - guide.length / guide.size;
   return (
@@ -57,15 +59,16 @@ export function resemblesCompleteForm({ guide, features, similarity }: Shape): b
 
 /** Tells whether `shape` reads as its character with a part missing, as P does for B. */
 export function resemblesPartialForm(shape: Shape): boolean {
-  const { partialGuideTemplates, partialSampleTemplates } = getGlyphModel(shape.guide.character);
-  const similarity = getBestSimilarity(shape.features, [
-    ...partialGuideTemplates,
-    ...partialSampleTemplates,
-  ]);
+  const similarity = getPartialSimilarity(shape);
   return (
     similarity >= MIN_PARTIAL_SIMILARITY &&
-    !resemblesOtherCharacter(shape, similarity + OTHER_CHARACTER_TOLERANCE)
+    !resemblesOtherCharacter(shape, similarity + PARTIAL_FORM_TOLERANCE)
   );
+}
+
+export function getPartialSimilarity({ guide, features }: Shape): number {
+  const { partialGuideTemplates, partialSampleTemplates } = getGlyphModel(guide.character);
+  return getBestSimilarity(features, [...partialGuideTemplates, ...partialSampleTemplates]);
 }
 
 function resemblesOtherCharacter(
