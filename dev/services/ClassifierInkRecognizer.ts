@@ -13,7 +13,9 @@ const MIN_WORD_GAP = 48;
 const MAX_CANDIDATE_COUNT = 3;
 /** A reading whose total score is further than this below the best one is not offered. */
 const MAX_SCORE_DEFICIT = 0.015;
-/** Per glyph unit between the top of the ink and of the guide; it separates c from C and g from 9. */
+/**
+ * Per glyph unit between the top of the ink and of the guide; it separates c from C and g from 9.
+ */
 const TOP_OFFSET_PENALTY = 0.0006;
 
 const ALPHABETS = [/[a-z]/i, /\d/].map((pattern) =>

@@ -21,7 +21,10 @@ export function getCompleteGuides(character: string): (readonly Stroke[])[] {
   return [...variants, ...getLongStemmedForms(guideStrokes, character)];
 }
 
-/** Returns `strokes` in a young child's proportions, or nothing if `character` has no stem to lengthen. */
+/**
+ * Returns `strokes` in a young child's proportions, or nothing if `character` has no stem to
+ * lengthen.
+ */
 export function getLongStemmedForms(strokes: readonly Stroke[], character: string): Stroke[][] {
   if (!STEMMED_CHARACTERS.includes(character)) {
     return [];

@@ -55,7 +55,9 @@ export function truncateInk(strokes: readonly Stroke[], fraction: number): Strok
   return truncatedStrokes;
 }
 
-/** Lengthens what lies above the midline or below the baseline by `factor`, as young children do. */
+/**
+ * Lengthens what lies above the midline or below the baseline by `factor`, as young children do.
+ */
 export function lengthenStems(strokes: readonly Stroke[], factor: number): Stroke[] {
   return mapPoints(strokes, ({ x, y }) => {
     const bodyY = Math.min(Math.max(y, RULED_LINES.midline), RULED_LINES.baseline);

@@ -7,7 +7,10 @@ import type { Point } from './stroke';
 const SEARCH_RADIUS = 25;
 const ITERATION_COUNT = 3;
 
-/** Removes the offset of a whole or partial trace by moving `segments` toward the nearest part of `guide`. */
+/**
+ * Removes the offset of a whole or partial trace by moving `segments` toward the nearest part of
+ * `guide`.
+ */
 export function alignToGuide(segments: readonly Segment[], guide: Guide): readonly Segment[] {
   let alignedSegments = segments;
   for (let iteration = 0; iteration < ITERATION_COUNT; iteration++) {

@@ -26,7 +26,10 @@ const MAX_FLICK_SIZE = 0.3;
 
 const MIN_REVERSAL_SIMILARITY = 0.91;
 
-/** Judges `strokes`, in glyph units, as one `character` in one case. Stroke order and direction are ignored. */
+/**
+ * Judges `strokes`, in glyph units, as one `character` in one case. Stroke order and direction are
+ * ignored.
+ */
 export function assessGlyph(strokes: readonly Stroke[], character: string): GlyphAssessment {
   const guide = createGuide(character);
   if (strokes.every((stroke) => stroke.length === 0)) {
@@ -50,7 +53,9 @@ export function assessGlyph(strokes: readonly Stroke[], character: string): Glyp
   return isPartialGlyph(shape) ? 'incomplete' : 'mismatched';
 }
 
-/** Returns the mirror image of `shape` if it is more similar to the character, and null otherwise. */
+/**
+ * Returns the mirror image of `shape` if it is more similar to the character, and null otherwise.
+ */
 function findCloserMirrorImage({ skeleton, guide, similarity }: Shape): Shape | null {
   if (isSymmetric(guide.character)) {
     return null;
@@ -75,7 +80,10 @@ function isWholeGlyph(shape: Shape): boolean {
   );
 }
 
-/** Ink that clearly resembles its character but is not whole is too small, or lacks a stroke or a dot. */
+/**
+ * Ink that clearly resembles its character but is not whole is too small, or lacks a stroke or a
+ * dot.
+ */
 function isPartialGlyph(shape: Shape): boolean {
   return (
     followsGuide(shape.skeleton.segments, shape.guide) ||

@@ -14,7 +14,9 @@ const COARSE_TOLERANCES = [1, 2, 3, 5, 8];
 /** Bounds the recursion depth of simplify-js, which is linear in the point count of a zigzag. */
 const MAX_STROKE_POINT_COUNT = 500;
 
-/** Encodes `strokes` in at most `MAX_JSON_BYTES` of JSON, giving up the least visible detail first. */
+/**
+ * Encodes `strokes` in at most `MAX_JSON_BYTES` of JSON, giving up the least visible detail first.
+ */
 export function compactInk(strokes: readonly Stroke[]): CompactInk {
   const ink = strokes
     .filter((stroke) => stroke.length > 0)

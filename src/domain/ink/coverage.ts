@@ -3,7 +3,9 @@ import { getParallelism, getWeightedMean, type Segment } from './segment';
 /** A segment that crosses another at more than 45 degrees does not cover it. */
 const MIN_PARALLELISM = Math.SQRT1_2;
 
-/** Returns the nearest of `candidates` that runs along `segment` within `radius`, if there is one. */
+/**
+ * Returns the nearest of `candidates` that runs along `segment` within `radius`, if there is one.
+ */
 export function findCoveringSegment(
   segment: Segment,
   candidates: readonly Segment[],

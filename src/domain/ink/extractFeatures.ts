@@ -8,7 +8,9 @@ const GRID_RADIUS = 1.8;
 const BLUR_DEVIATION = 0.55;
 /** Horizontal, vertical and the two diagonals. */
 const ORIENTATION_COUNT = 4;
-/** An even exponent. A ruled line leaks into adjacent orientations, so it resembles a wobbly one. */
+/**
+ * An even exponent. A ruled line leaks into adjacent orientations, so it resembles a wobbly one.
+ */
 const ORIENTATION_SHARPNESS = 8;
 /** Smaller weights are dropped, which keeps the features sparse and quick to compare. */
 const MIN_WEIGHT = 0.025;
@@ -21,7 +23,10 @@ interface BinWeight {
   readonly weight: number;
 }
 
-/** Measures how much ink of each orientation lies in each cell of a grid over the normalized `segments`. */
+/**
+ * Measures how much ink of each orientation lies in each cell of a grid over the normalized
+ * `segments`.
+ */
 export function extractFeatures(segments: readonly Segment[]): Features {
   const histogram = new Array<number>(GRID_SIZE * GRID_SIZE * ORIENTATION_COUNT).fill(0);
   for (const segment of normalizeSegments(segments)) {

@@ -66,7 +66,9 @@ function isRetrace(
   );
 }
 
-/** A tapped, a dashed and a circled dot all become one vertical segment just above the body's top. */
+/**
+ * A tapped, a dashed and a circled dot all become one vertical segment just above the body's top.
+ */
 function createDotSegment(dot: Point, bodySegments: readonly Segment[], size: number): Segment {
   const [top = dot] = [...bodySegments].sort((first, second) => first.y - second.y);
   const y = Math.max(dot.y, top.y - MAX_DOT_DISTANCE * size);

@@ -7,7 +7,9 @@ import type { Segment } from './segment';
 const FOLLOW_RADIUS = 8;
 const MIN_FOLLOWING_FRACTION = 0.9;
 
-/** Tells whether nearly all of `segments` run along some part of `guide`, allowing for an offset. */
+/**
+ * Tells whether nearly all of `segments` run along some part of `guide`, allowing for an offset.
+ */
 export function followsGuide(segments: readonly Segment[], guide: Guide): boolean {
   const alignedSegments = alignToGuide(segments, guide);
   return getCoverage(alignedSegments, guide.segments, FOLLOW_RADIUS) >= MIN_FOLLOWING_FRACTION;

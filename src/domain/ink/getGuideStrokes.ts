@@ -9,7 +9,9 @@ const POINT_INTERVAL_MS = 16;
 
 const guidePolylines: Readonly<Record<string, readonly number[][][]>> = polylinesByCharacter;
 
-/** Returns the guide of `character` as evenly spaced points, timed like a trace at constant speed. */
+/**
+ * Returns the guide of `character` as evenly spaced points, timed like a trace at constant speed.
+ */
 export function getGuideStrokes(character: string): readonly Stroke[] {
   let pointCount = 0;
   return getCharacterEntry(guidePolylines, character)

@@ -21,8 +21,9 @@ const MIN_INNER_GAP_POINT_COUNT = 13;
 const MIN_PROGRESS_POINT_COUNT = 7;
 
 /**
- * Returns where the child continues: the start of the first guide stroke that `strokes` do not cover,
- * or the point where they left it. Returns null once every stroke, optional or not, is covered.
+ * Returns where the child continues: the start of the first guide stroke that `strokes` do not
+ * cover, or the point where they left it. Returns null once every stroke, optional or not, is
+ * covered.
  */
 export function getNextStrokeStart(
   strokes: readonly Stroke[],
@@ -42,7 +43,10 @@ export function getNextStrokeStart(
   return null;
 }
 
-/** Ink reaches sideways only to the part of the guide nearest to it, so the bowl of a leaves the stem uncovered. */
+/**
+ * Ink reaches sideways only to the part of the guide nearest to it, so the bowl of a leaves the
+ * stem uncovered.
+ */
 function createCoveragePredicate(
   inkSegments: readonly Segment[],
   guide: Guide,
@@ -59,7 +63,9 @@ function createCoveragePredicate(
     areas.some(({ segment, margins }) => isBesideSegment(guidePoint, segment, margins));
 }
 
-/** `coverage` has one flag for each point of a guide stroke. Returns null if the stroke is finished. */
+/**
+ * `coverage` has one flag for each point of a guide stroke. Returns null if the stroke is finished.
+ */
 function findResumeIndex(coverage: readonly boolean[]): number | null {
   const gapIndex = findGapIndex(coverage);
   if (gapIndex === null) {

@@ -9,7 +9,10 @@ const ASPECT_RATIO_RETENTION = 0.4;
 /** Stops the wobble of a narrow glyph such as l from being stretched to full width. */
 const MIN_ASPECT_RATIO = 0.3;
 
-/** Centers `segments` on the origin, sets them upright and scales them to a standard deviation near 1. */
+/**
+ * Centers `segments` on the origin, sets them upright and scales them to a standard deviation near
+ * 1.
+ */
 export function normalizeSegments(segments: readonly Segment[]): Segment[] {
   return normalizeScale(removeSlant(centerSegments(segments)));
 }

@@ -17,7 +17,9 @@ interface Run {
   readonly points: InkPoint[];
 }
 
-/** Drops the parts of `strokes` that only run over earlier ink, which leaves the picture as it was. */
+/**
+ * Drops the parts of `strokes` that only run over earlier ink, which leaves the picture as it was.
+ */
 export function removeRetraces(strokes: readonly Stroke[]): Stroke[] {
   const spacing = Math.max(MIN_POINT_SPACING, getInkLength(strokes) / MAX_POINT_COUNT);
   const inkedCells = new Set<string>();

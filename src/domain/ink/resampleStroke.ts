@@ -2,7 +2,10 @@ import { getDistance } from './getDistance';
 import { getInkLength } from './getInkLength';
 import type { InkPoint, Stroke } from './stroke';
 
-/** Returns evenly spaced points, about `spacing` apart, from the first point of `stroke` to its last. */
+/**
+ * Returns evenly spaced points, about `spacing` apart, from the first point of `stroke` to its
+ * last.
+ */
 export function resampleStroke(stroke: Stroke, spacing: number): Stroke {
   const length = getInkLength([stroke]);
   const samples = stroke.slice(0, 1);

@@ -29,7 +29,9 @@ export function createSegments(stroke: Stroke, segmentLength: number): Segment[]
   return segments;
 }
 
-/** Returns the absolute cosine of the angle between two segments: 1 if parallel, 0 if perpendicular. */
+/**
+ * Returns the absolute cosine of the angle between two segments: 1 if parallel, 0 if perpendicular.
+ */
 export function getParallelism(first: Segment, second: Segment): number {
   return Math.abs(first.directionX * second.directionX + first.directionY * second.directionY);
 }

@@ -15,7 +15,9 @@ export function encodeTemplate(features: Features): Template {
   );
 }
 
-/** Returns the highest cosine similarity, from 0 to about 1, of `features` to one of `templates`. */
+/**
+ * Returns the highest cosine similarity, from 0 to about 1, of `features` to one of `templates`.
+ */
 export function getBestSimilarity(features: Features, templates: readonly Template[]): number {
   const featureCount = features.length;
   let bestProduct = 0;

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { arbitraryTrace, buildStroke, moveInk, SEEDED_RUNS } from './inkBuilders';
 import { getGuideStrokes } from '../../../src/domain/ink/getGuideStrokes';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { mapPoints } from '../../../scripts/ink/inkTransforms';
 import { getGuideStrokes } from '../../../src/domain/ink/getGuideStrokes';
@@ -48,7 +48,10 @@ export function arbitraryNumber(min: number, max: number): fc.Arbitrary<number> 
   return fc.noBias(fc.nat(1000)).map((step) => min + ((max - min) * step) / 1000);
 }
 
-/** Traces of `guideStrokes` with wobble, an offset, any order and direction, lifts and up to 3 retraces. */
+/**
+ * Traces of `guideStrokes` with wobble, an offset, any order and direction, lifts and up to 3
+ * retraces.
+ */
 export function arbitraryTrace(guideStrokes: readonly Stroke[]): fc.Arbitrary<Stroke[]> {
   const arbitraryPieces = fc
     .tuple(
