@@ -4,6 +4,8 @@ import { getGlyph, RULED_LINES } from '../domain/ink/glyphTable';
 const LETTER_GAP = 10;
 const SPACE_WIDTH = 36;
 const LINE_GAP = 24;
+/** Pads a glyph that is a single stem, so that 11 and ll read as two characters. */
+const MIN_GLYPH_WIDTH = 12;
 
 const DESCENDER_PATTERN = /[gjpqy]/;
 
@@ -54,13 +56,15 @@ function layOutLine(line: string, startIndex: number, strokeWidth: number): Glyp
     if (character === ' ') {
       cursorX += SPACE_WIDTH;
     } else {
+      const { width } = getGlyph(character);
+      const boxWidth = Math.max(width, MIN_GLYPH_WIDTH) + strokeWidth;
       glyphs.push({
         character,
         index: startIndex + offset,
-        x: cursorX + strokeWidth / 2,
+        x: cursorX + (boxWidth - width) / 2,
         y: strokeWidth / 2,
       });
-      cursorX += getGlyph(character).width + strokeWidth + LETTER_GAP;
+      cursorX += boxWidth + LETTER_GAP;
     }
   });
   const bottom = DESCENDER_PATTERN.test(line) ? RULED_LINES.descender : RULED_LINES.baseline;

@@ -10,9 +10,10 @@ import { MascotBody } from './MascotBody';
 import { MascotCrayon } from './MascotCrayon';
 import { MascotEyes } from './MascotEyes';
 import { MascotLayer } from './MascotLayer';
-import { breathing, jumping, poseTransition } from './mascotMotion';
+import { breathing, jumping } from './mascotMotion';
 import { type MascotPose, mascotPoses } from './mascotPoses';
 import { MascotWing } from './MascotWing';
+import { usePoseTransition } from './usePoseTransition';
 
 const DRAWING_WIDTH = 240;
 const DRAWING_HEIGHT = 210;
@@ -31,6 +32,7 @@ export const Mascot = memo(function Mascot({
   isSpeaking = false,
   size,
 }: MascotProps): ReactElement {
+  const poseTransition = usePoseTransition();
   const scale = size / DRAWING_WIDTH;
   const { tilt, leftWingAngle, rightWingAngle, gaze } = mascotPoses[pose];
   const isCheering = pose === 'cheering';

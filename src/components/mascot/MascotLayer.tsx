@@ -4,7 +4,7 @@ import Animated from 'react-native-reanimated';
 import Svg from 'react-native-svg';
 
 import { LoopAnimation } from '../LoopAnimation';
-import { poseTransition } from './mascotMotion';
+import { usePoseTransition } from './usePoseTransition';
 
 interface MascotLayerProps {
   /** `[x, y, width, height]` of the part in the 240x210 drawing. */
@@ -28,6 +28,7 @@ export function MascotLayer({
   loop,
   children,
 }: MascotLayerProps): ReactElement {
+  const poseTransition = usePoseTransition();
   const [left, top, width, height] = bounds.map((length) => length * scale);
   const drawing = (
     <Svg width={width} height={height} viewBox={bounds.join(' ')}>

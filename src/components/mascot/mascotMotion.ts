@@ -1,13 +1,3 @@
-import type { CSSTransitionProperties } from 'react-native-reanimated';
-
-import { overshootEasing } from '../motion';
-
-export const poseTransition: CSSTransitionProperties = {
-  transitionProperty: 'transform',
-  transitionDuration: 420,
-  transitionTimingFunction: overshootEasing,
-};
-
 export const breathing = {
   durationMs: 3200,
   keyframes: {
