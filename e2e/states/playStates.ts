@@ -70,7 +70,7 @@ async function openSpeakStage(page: Page, word: string, options?: DeviceOptions)
 }
 
 export const playStates: AppState[] = [
-  createListenState('letter', 'B'),
+  createListenState('letter', 'G'),
   createListenState('number', '12'),
   createListenState('color', 'white'),
   createListenState('word', 'dog'),

@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { spacing } from '../../../components/theme';
+
 interface CardRowOrColumnProps {
   readonly isRow: boolean;
   readonly children: ReactNode;
@@ -12,6 +14,12 @@ export function CardRowOrColumn({ isRow, children }: CardRowOrColumnProps): Reac
 }
 
 const styles = StyleSheet.create({
-  content: { flex: 1, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'space-evenly' },
+  content: {
+    flex: 1,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'space-evenly',
+    paddingVertical: spacing.xs,
+  },
   row: { flexDirection: 'row' },
 });

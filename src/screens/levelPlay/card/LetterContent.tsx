@@ -3,13 +3,13 @@ import { View } from 'react-native';
 
 import type { CardContentProps } from './cardContentProps';
 import { CardRowOrColumn } from './CardRowOrColumn';
+import { CardText } from './CardText';
 import { PictureDisc } from './PictureDisc';
-import { GlyphText } from '../../../components/GlyphText';
 import { colors } from '../../../components/theme';
 import { applyLetterCase } from '../../../domain/writing/getWritingTarget';
 
 /** Fractions of the card's width and height. */
-const columnRatios = { width: 0.8, letterHeight: 0.29, discHeight: 0.39, keywordHeight: 0.11 };
+const columnRatios = { width: 0.8, letterHeight: 0.29, discHeight: 0.38, keywordHeight: 0.1 };
 const rowRatios = { width: 0.42, letterHeight: 0.56, discHeight: 0.6, keywordHeight: 0.16 };
 
 /** Both cases of the letter, then its keyword's picture, then the keyword with the letter marked. */
@@ -28,23 +28,25 @@ export function LetterContent({
   const maxWidth = width * ratios.width;
   return (
     <CardRowOrColumn isRow={isLandscape}>
-      <GlyphText
+      <CardText
         text={level.word + level.word.toLowerCase()}
         maxWidth={maxWidth}
-        maxHeight={height * ratios.letterHeight}
+        capHeight={height * ratios.letterHeight}
+        maxHeight={height * ratios.letterHeight * 1.22}
         color={accent.fill}
       />
-      <View style={{ alignItems: 'center', gap: height * 0.035 }}>
+      <View style={{ alignItems: 'center', gap: height * 0.025 }}>
         <PictureDisc
           level={level}
           size={Math.min(maxWidth, height * ratios.discHeight)}
           color={accent.background}
           isBouncing={isBouncing}
         />
-        <GlyphText
+        <CardText
           text={keyword}
           maxWidth={maxWidth}
-          maxHeight={height * ratios.keywordHeight}
+          capHeight={height * ratios.keywordHeight}
+          maxHeight={height * ratios.keywordHeight * 1.4}
           characterColors={[...keyword].map((_, index) =>
             index === letterIndex ? accent.fill : colors.text,
           )}

@@ -15,7 +15,7 @@ interface PictureDiscProps {
 
 export function PictureDisc({ level, size, color, isBouncing }: PictureDiscProps): ReactElement {
   // A letter tile fills its square, so its corners need more room than a picture's.
-  const pictureSize = size * (level.kind === 'custom' ? 0.62 : 0.76);
+  const pictureSize = size * (level.kind === 'custom' ? 0.62 : 0.72);
   return (
     <View style={[styles.disc, { width: size, height: size, backgroundColor: color }]}>
       <Bounce isPlaying={isBouncing}>

@@ -2,10 +2,8 @@ import type { ReactElement } from 'react';
 
 import type { CardContentProps } from './cardContentProps';
 import { CardRowOrColumn } from './CardRowOrColumn';
+import { CardText } from './CardText';
 import { PictureDisc } from './PictureDisc';
-import { GlyphText } from '../../../components/GlyphText';
-import { layOutGlyphText } from '../../../components/layOutGlyphText';
-import { RULED_LINES } from '../../../domain/ink/glyphTable';
 import { applyLetterCase } from '../../../domain/writing/getWritingTarget';
 
 export function WordContent({
@@ -16,25 +14,19 @@ export function WordContent({
   width,
   height,
 }: CardContentProps): ReactElement {
-  const discSize = Math.min(width * 0.82, height * 0.6);
-  const text = applyLetterCase(level.word, letterCase);
-  const textWidth = width * 0.86;
-  const maxTextHeight = height * 0.26;
-  // A descender or a second line gets more room, so that most words are printed at one size.
-  const lineHeightRatio =
-    layOutGlyphText(text, 0, textWidth / maxTextHeight).height / RULED_LINES.baseline;
   return (
     <CardRowOrColumn isRow={false}>
       <PictureDisc
         level={level}
-        size={discSize}
+        size={Math.min(width * 0.82, height * 0.6)}
         color={accent.background}
         isBouncing={isBouncing}
       />
-      <GlyphText
-        text={text}
-        maxWidth={textWidth}
-        maxHeight={Math.min(maxTextHeight, height * 0.18 * lineHeightRatio)}
+      <CardText
+        text={applyLetterCase(level.word, letterCase)}
+        capHeight={height * 0.17}
+        maxWidth={width * 0.84}
+        maxHeight={height * 0.25}
       />
     </CardRowOrColumn>
   );

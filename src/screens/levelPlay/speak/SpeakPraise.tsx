@@ -35,7 +35,7 @@ export const SpeakPraise = observer(function SpeakPraise({
       <Decoration style={styles.outline} />
       <SparkleBurst radius={shorterSide * 0.48} durationMs={SPARKLE_DURATION_MS} />
       {currentUtterance !== null && (
-        <Entrance style={[styles.banner, { bottom: -fontSize }]}>
+        <Entrance style={[styles.banner, { bottom: -1.25 * fontSize }]}>
           <ChildText fontSize={fontSize} color={colors.onAccent}>
             {currentUtterance}
           </ChildText>
