@@ -16,7 +16,8 @@ export const LevelPlayScreen = observer(function LevelPlayScreen({
   levelPlay,
 }: LevelPlayProps): ReactElement {
   const { level, stage, isWaitingForModel } = levelPlay;
-  const { groundHeight } = usePlayLayout(stage);
+  // The download view has no canvas, so it shares the lower horizon of the card.
+  const { groundHeight } = usePlayLayout(isWaitingForModel ? 'listen' : stage);
   const Controls = stage === 'listen' ? ListenControls : SpeakControls;
   return (
     <ChildScreen scenery={getCollectionTheme(level.categoryId).scenery} groundHeight={groundHeight}>

@@ -9,9 +9,9 @@ import { getGlyph } from '../../../domain/ink/glyphTable';
 import { getGlyphViewport, type GlyphViewport } from '../../../domain/touch/glyphViewport';
 
 /** The least distance between the center lines of two glyphs, in glyph units. */
-const MIN_GLYPH_GAP = 22;
+const MIN_GLYPH_GAP = 26;
 /** The share of the remaining room that shows a neighbor. The rest widens the gap. */
-const NEIGHBOR_SHARE = 0.8;
+const NEIGHBOR_SHARE = 0.9;
 
 /** The static layers: the ruled lines, the current glyph with its ink, and a neighbor at each edge. */
 export const GlyphStrip = observer(function GlyphStrip({

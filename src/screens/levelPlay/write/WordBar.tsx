@@ -21,7 +21,7 @@ export const WordBar = observer(function WordBar({ levelPlay }: LevelPlayProps):
 
   const pictureSize = height * 0.58;
   const fullWidth = width - buttonSize - 2 * spacing.sm - spacing.lg;
-  const widthBesidePicture = fullWidth - pictureSize - spacing.sm;
+  const widthBesidePicture = fullWidth - pictureSize - spacing.md;
   // The picture of a custom word is its first letter, which would read as part of the word.
   const hasPicture =
     level.kind !== 'custom' && widthBesidePicture / write.target.text.length >= MIN_CHARACTER_WIDTH;
@@ -64,6 +64,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.sm,
+    gap: spacing.md,
   },
 });
