@@ -5,7 +5,7 @@ import {
   getLongStemmedForms,
   getTruncatedGuides,
 } from './guideVariants';
-import { fitToGuide, truncateInk } from './inkTransforms';
+import { fitToGuide, rotateInk, truncateInk } from './inkTransforms';
 import type { InkSample } from './readInkSamples';
 import { simulateTraces } from './simulateTraces';
 import { extractFeatures, type Features } from '../../src/domain/ink/extractFeatures';
@@ -20,6 +20,8 @@ const LONG_STEMMED_CENTROID_COUNT = 3;
 const PARTIAL_CENTROID_COUNT = 3;
 const CONFUSABLE_CHARACTER_COUNT = 20;
 
+/** Rotated copies of each sample stand in for writers who tilt the screen. */
+const ROTATIONS_RADIANS = [0, -0.15, 0.15];
 /** The fraction of a sample's length that its partial version keeps. */
 const PARTIAL_SAMPLE_FRACTION = 0.6;
 /** A part that is more similar than this to the whole guide, such as half of l, is no evidence. */
@@ -48,10 +50,13 @@ function createGlyphClass(character: string, samples: readonly InkSample[]): Gly
   const inks = samples
     .filter(({ label }) => label === character)
     .map(({ strokes }) => fitToGuide(strokes, character));
+  const rotatedInks = inks.flatMap((strokes) =>
+    ROTATIONS_RADIANS.map((angle) => rotateInk(strokes, angle)),
+  );
   const longStemmedInks = inks.flatMap((strokes) => getLongStemmedForms(strokes, character));
   const completeVectors = [
     ...guideVectors,
-    ...findCentroids(inks.map(getFeatures), COMPLETE_CENTROID_COUNT),
+    ...findCentroids(rotatedInks.map(getFeatures), COMPLETE_CENTROID_COUNT),
     ...findCentroids(longStemmedInks.map(getFeatures), LONG_STEMMED_CENTROID_COUNT),
   ];
   return { character, inks, guideVectors, completeVectors };

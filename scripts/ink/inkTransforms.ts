@@ -35,6 +35,12 @@ export function mirrorInk(strokes: readonly Stroke[]): Stroke[] {
   return mapPoints(strokes, ({ x, y }) => ({ x: 2 * center.x - x, y }));
 }
 
+export function rotateInk(strokes: readonly Stroke[], angleRadians: number): Stroke[] {
+  const cosine = Math.cos(angleRadians);
+  const sine = Math.sin(angleRadians);
+  return mapPoints(strokes, ({ x, y }) => ({ x: x * cosine - y * sine, y: x * sine + y * cosine }));
+}
+
 /** Reverses both the order and the direction of `strokes`. */
 export function reverseInk(strokes: readonly Stroke[]): Stroke[] {
   return strokes.map((stroke) => stroke.toReversed()).reverse();
@@ -65,7 +71,7 @@ export function lengthenStems(strokes: readonly Stroke[], factor: number): Strok
   });
 }
 
-export function getInkCenter(strokes: readonly Stroke[]): Point {
+function getInkCenter(strokes: readonly Stroke[]): Point {
   const { minX, minY, width, height } = getInkBounds(strokes);
   return { x: minX + width / 2, y: minY + height / 2 };
 }

@@ -1,8 +1,10 @@
+import { alignToGuide } from './alignToGuide';
 import { extractFeatures, type Features } from './extractFeatures';
 import type { Skeleton } from './extractSkeleton';
 import { getGlyphModel } from './glyphModel';
 import { isDotted } from './glyphTraits';
 import type { Guide } from './guide';
+import { isUnfinishedTrace } from './isUnfinishedTrace';
 import { getBestSimilarity } from './template';
 
 const MIN_SIMILARITY = 0.8;
@@ -10,11 +12,14 @@ const MIN_SIMILARITY = 0.8;
 export const CLEAR_SIMILARITY = 0.89;
 const MIN_PARTIAL_SIMILARITY = 0.92;
 
-// How far the similarity to another character may exceed that to a complete or a partial form.
-const COMPLETE_FORM_TOLERANCE = 0.035;
+// How far the similarity to another character may exceed that to a form of the expected one.
+const CLEAR_FORM_TOLERANCE = 0.035;
+const UNCLEAR_FORM_TOLERANCE = 0.01;
 const PARTIAL_FORM_TOLERANCE = 0.05;
 /** How far the similarity to truncated samples may exceed that to a complete form. */
 const PARTIAL_SAMPLE_TOLERANCE = 0.012;
+/** With a smaller margin over a partial guide, a gap in the aligned trace decides. */
+const DECISIVE_MARGIN = 0.02;
 
 /** Ink length per size, beyond the guide's own. */
 const MAX_EXTRA_DENSITY = 1;
@@ -38,22 +43,27 @@ export function createShape(skeleton: Skeleton, guide: Guide): Shape {
 export function resemblesCharacter(shape: Shape): boolean {
   const { skeleton, guide, similarity } = shape;
   if (similarity >= CLEAR_SIMILARITY) {
-    return !resemblesOtherCharacter(shape, similarity + COMPLETE_FORM_TOLERANCE);
+    return !resemblesOtherCharacter(shape, similarity + CLEAR_FORM_TOLERANCE);
   }
   const extraDensity = skeleton.inkLength / skeleton.size - guide.length / guide.size;
   return (
     similarity >= MIN_SIMILARITY &&
     extraDensity <= MAX_EXTRA_DENSITY &&
-    !resemblesOtherCharacter(shape, similarity)
+    !resemblesOtherCharacter(shape, similarity + UNCLEAR_FORM_TOLERANCE)
   );
 }
 
 /** Tells whether `shape` is nearer to a complete form of its character than to a partial one. */
-export function resemblesCompleteForm({ guide, features, similarity }: Shape): boolean {
+export function resemblesCompleteForm({ skeleton, guide, features, similarity }: Shape): boolean {
   const { partialGuideTemplates, partialSampleTemplates } = getGlyphModel(guide.character);
+  const guideMargin = similarity - getBestSimilarity(features, partialGuideTemplates);
+  const sampleMargin = similarity - getBestSimilarity(features, partialSampleTemplates);
+  if (guideMargin < 0 || sampleMargin < -PARTIAL_SAMPLE_TOLERANCE) {
+    return false;
+  }
   return (
-    similarity >= getBestSimilarity(features, partialGuideTemplates) &&
-    similarity + PARTIAL_SAMPLE_TOLERANCE >= getBestSimilarity(features, partialSampleTemplates)
+    guideMargin >= DECISIVE_MARGIN ||
+    !isUnfinishedTrace(alignToGuide(skeleton.segments, guide), guide)
   );
 }
 
