@@ -1,8 +1,8 @@
 import type { Features } from '../../src/domain/ink/extractFeatures';
 
 const ITERATION_COUNT = 15;
-/** A smaller cluster is one writer's habit or a mislabeled sample, not a style. */
-const MIN_CLUSTER_SIZE = 3;
+/** A smaller cluster can be the rotated copies of a single sample, which is not a style. */
+const MIN_CLUSTER_SIZE = 4;
 
 /** Deterministic spherical k-means. Returns at most `clusterCount` unit vectors. */
 export function findCentroids(vectors: readonly Features[], clusterCount: number): Features[] {
