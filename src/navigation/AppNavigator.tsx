@@ -1,13 +1,12 @@
 import {
+  type NavigationAction,
   NavigationContainer,
-  type NavigationState,
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
-import { reaction } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { type ReactElement, useEffect, useState } from 'react';
 import { BackHandler } from 'react-native';
@@ -37,14 +36,11 @@ export const AppNavigator = observer(function AppNavigator({
   const containerRef = useNavigationContainerRef<StackParamList>();
   const [initialState] = useState(() => toNavigatorState(navigation.entries));
 
-  useEffect(
-    () =>
-      reaction(
-        () => navigation.entries,
-        (entries) => containerRef.reset(toNavigatorState(entries)),
-      ),
-    [containerRef, navigation],
-  );
+  // An effect, not a MobX reaction: a reset made during a commit, as after a render error, is lost.
+  const { entries } = navigation;
+  useEffect(() => {
+    containerRef.reset(toNavigatorState(entries));
+  }, [containerRef, entries]);
 
   // Registered after the container's own listener, so Android calls this one first.
   useEffect(() => {
@@ -56,20 +52,13 @@ export const AppNavigator = observer(function AppNavigator({
     return () => subscription.remove();
   }, [navigation]);
 
-  // An iOS swipe-back is the only change that starts in the native stack.
-  const closeSwipedScreen = (state: NavigationState | undefined): void => {
-    if (state !== undefined && state.routes.length < navigation.entries.length) {
-      navigation.closeScreen();
-    }
+  // Every change from the store is a reset, so a pop can only be an iOS swipe-back.
+  const closeSwipedScreen = ({ data }: { data: { action: NavigationAction } }): void => {
+    if (data.action.type === 'POP') navigation.closeScreen();
   };
 
   return (
-    <NavigationContainer
-      ref={containerRef}
-      initialState={initialState}
-      onReady={onReady}
-      onStateChange={closeSwipedScreen}
-    >
+    <NavigationContainer ref={containerRef} initialState={initialState} onReady={onReady}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="child" component={StackScreen} options={fadeOptions} />
         <Stack.Screen name="gate" component={StackScreen} options={fadeOptions} />
@@ -77,6 +66,7 @@ export const AppNavigator = observer(function AppNavigator({
           name="adult"
           component={StackScreen}
           options={{ gestureEnabled: !navigation.isBackIntercepted }}
+          listeners={{ beforeRemove: closeSwipedScreen }}
         />
       </Stack.Navigator>
     </NavigationContainer>
