@@ -19,7 +19,9 @@ export class WordListStore {
     private readonly idGenerator: IdGenerator,
   ) {
     this.lists = [...records.readAllRecords('wordList').values()].sort(
-      (first, second) => Date.parse(first.createdAt) - Date.parse(second.createdAt),
+      (first, second) =>
+        Date.parse(first.createdAt) - Date.parse(second.createdAt) ||
+        (first.id < second.id ? -1 : 1),
     );
     makeStoreObservable(this);
   }
