@@ -3,6 +3,8 @@ import type { FakeServices } from './fakes/createFakeServices';
 import { getDeviceState, updateDeviceState } from './fakes/deviceState';
 import type { DeviceState } from './fakes/deviceState';
 import { DEVICE_STATE_KEY } from './storageKeys';
+import { RecordStore } from '../src/stores/storage/RecordStore';
+import { SINGLETON_ID } from '../src/stores/storage/storageSchema';
 
 const NEW_DEVICE_STATE: DeviceState = {
   ...getDeviceState(createFakeServices()),
@@ -25,5 +27,12 @@ export function saveDeviceState(services: FakeServices): void {
 export function resetDevice(services: FakeServices): void {
   for (const key of services.storage.getAllKeys()) services.storage.removeKey(key);
   updateDeviceState(services, NEW_DEVICE_STATE);
+  location.reload();
+}
+
+/** Removes the purchase from the store account and from the app's cache, and restarts the app. */
+export function removeOwnership(services: FakeServices): void {
+  new RecordStore(services.storage).removeRecord('entitlement', SINGLETON_ID);
+  updateDeviceState(services, { storeOwnership: 'none' });
   location.reload();
 }

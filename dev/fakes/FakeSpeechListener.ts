@@ -11,7 +11,7 @@ import type {
 } from '../../src/services/SpeechListener';
 
 /** The time before each interim result of a scripted capture, and before its end. */
-export const SPEECH_RESULT_DELAY_MS = 600;
+const SPEECH_RESULT_DELAY_MS = 600;
 
 /** What happens during one capture. */
 export interface CaptureScript {

@@ -2,7 +2,7 @@ import { waitForDelay } from './waitForDelay';
 import type { SpeechRate } from '../../src/domain/settings/settings';
 import type { SpeechSynthesizer } from '../../src/services/SpeechSynthesizer';
 
-export const UTTERANCE_DURATION_MS = 200;
+const UTTERANCE_DURATION_MS = 200;
 
 export interface Utterance {
   readonly text: string;

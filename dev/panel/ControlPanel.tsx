@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { resetDevice } from '../devicePersistence';
+import { removeOwnership, resetDevice } from '../devicePersistence';
 import { DeviceFieldMenu } from './DeviceFieldMenu';
 import { deviceFields, storeFields } from './deviceFields';
 import { OutputSection } from './OutputSection';
@@ -45,6 +45,7 @@ export function ControlPanel({ services }: Props): ReactElement {
           <button onClick={() => billing.approvePurchase()}>
             {billing.ownership === 'pending' ? 'Approve the purchase' : 'Grant ownership'}
           </button>
+          <button onClick={() => removeOwnership(services)}>Remove ownership</button>
         </div>
       </section>
     </div>

@@ -55,13 +55,8 @@
   cursor: pointer;
 }
 
-#panel button:enabled:hover {
+#panel button:hover {
   border-color: #6a48f0;
-}
-
-#panel button:disabled {
-  opacity: 0.45;
-  cursor: default;
 }
 
 #panel button[aria-pressed='true'] {

@@ -17,15 +17,12 @@ export function getButton(page: Page, name: string | RegExp): Locator {
   return page.getByRole('button', { name, exact: true });
 }
 
-/** Waits for `control` and for the input guard, then touches its center. */
-export async function tapControl(control: Locator): Promise<void> {
-  await expect(control).toBeVisible();
-  await expect(control).toBeEnabled();
-  await waitForInputGuard(control.page());
-  // Without `force`, Playwright waits for the control to stop moving, and some pulse forever.
-  await control.tap({ force: true });
-}
-
-export function tapButton(page: Page, name: string | RegExp): Promise<void> {
-  return tapControl(getButton(page, name));
+/** Waits for the button and for the input guard, then touches its center. */
+export async function tapButton(page: Page, name: string | RegExp): Promise<void> {
+  const button = getButton(page, name);
+  await expect(button).toBeVisible();
+  await expect(button).toBeEnabled();
+  await waitForInputGuard(page);
+  // Without `force`, Playwright waits for the button to stop moving, and some pulse forever.
+  await button.tap({ force: true });
 }
