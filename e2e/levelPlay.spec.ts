@@ -23,7 +23,7 @@ for (const word of ['A', 'dog']) {
 
     await playLevel(page, word);
 
-    await expect(page.getByLabel('3 stars', { exact: true })).toBeVisible();
+    await expect(page.getByRole('img', { name: '3 stars', exact: true })).toBeVisible();
   });
 }
 
