@@ -202,6 +202,7 @@ const settingsStates = createAdultStates(settingsSteps, [
     name: 'settings-reset-done',
     steps: [settingsStrings.reset.label, settingsStrings.reset.confirm],
     expectedText: settingsStrings.reset.done,
+    isTransient: true,
   },
 ]);
 
@@ -216,6 +217,16 @@ const microphoneSetupStates = createAdultStates(settingsSteps, [
     name: 'microphone-setup-denied',
     options: { microphonePermission: 'unknown', promptAnswer: 'denied' },
     steps: [microphoneStrings.setUp, setup.requestPermission],
+    expectedText: setup.continueWithoutSpeaking,
+  },
+  {
+    name: 'microphone-setup-unsupported',
+    options: { recognitionAvailability: 'speechPackMissing' },
+    steps: [
+      microphoneStrings.getSpeechPack,
+      (page) => updateDevice(page, { recognitionAvailability: 'unsupported' }),
+      setup.downloadSpeechPack,
+    ],
     expectedText: setup.continueWithoutSpeaking,
   },
   {
@@ -247,6 +258,7 @@ const aboutStates = createAdultStates(
       name: 'about-link-failed',
       steps: [failLinks, aboutStrings.openPolicy, passGate],
       expectedText: aboutStrings.policyFailed.title,
+      isTransient: true,
     },
   ],
 );

@@ -3,7 +3,6 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { colors, radii, spacing } from '../theme';
 
-/** For a pressable card, which cannot be an `AdultCard`. */
 export const { cardStyle } = StyleSheet.create({
   cardStyle: {
     padding: spacing.lg,

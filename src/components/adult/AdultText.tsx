@@ -25,7 +25,7 @@ export function AdultText({
   );
 }
 
-export const textStyles = StyleSheet.create({
+const textStyles = StyleSheet.create({
   display: { fontFamily: fontFamilies.heading, fontSize: 30, lineHeight: 36, color: colors.text },
   title: { fontFamily: fontFamilies.heading, fontSize: 24, lineHeight: 30, color: colors.text },
   heading: { fontFamily: fontFamilies.heading, fontSize: 18, lineHeight: 24, color: colors.text },

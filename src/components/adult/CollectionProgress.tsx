@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { reportStrings } from '../../content/strings/reportStrings';
 import type { LevelCollection } from '../../domain/levels/levelCollection';
 import { CollectionIcon } from '../CollectionIcon';
+import { getAccentByIndex } from '../getAccentByIndex';
 import { getCollectionTheme } from '../getCollectionTheme';
 import { Star } from '../Star';
 import { colors, radii, spacing } from '../theme';
@@ -29,18 +30,17 @@ export function CollectionProgress({
   starCount,
   isLocked,
 }: CollectionProgressProps): ReactElement {
-  const { accent } = getCollectionTheme(collection.id);
+  const isList = collection.kind === 'list';
+  const accent = isList
+    ? getAccentByIndex(collection.order)
+    : getCollectionTheme(collection.id).accent;
   const isLargeText = useIsLargeText();
   const completedPercent = (100 * completedLevelCount) / collection.levels.length;
   return (
     <View style={styles.row}>
       {!isLargeText && (
         <View style={[styles.tile, { backgroundColor: accent.background }]}>
-          <CollectionIcon
-            collection={collection}
-            size={collection.kind === 'list' ? TILE_SIZE : 32}
-            maxWidth={38}
-          />
+          <CollectionIcon collection={collection} size={isList ? TILE_SIZE : 32} maxWidth={38} />
         </View>
       )}
       <View style={styles.middle}>

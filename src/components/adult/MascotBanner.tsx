@@ -4,7 +4,6 @@ import Svg, { Circle, Rect } from 'react-native-svg';
 
 import { Decoration } from '../Decoration';
 import { Mascot } from '../mascot/Mascot';
-import type { MascotPose } from '../mascot/mascotPoses';
 import { accents, colors, radii, spacing } from '../theme';
 import { VerticalGradient } from '../VerticalGradient';
 import { AdultText } from './AdultText';
@@ -13,11 +12,10 @@ import { useIsLargeText } from './useIsLargeText';
 interface MascotBannerProps {
   readonly title: string;
   readonly message: string;
-  readonly pose: MascotPose;
 }
 
 /** The violet card at the top of a screen. Large text takes the mascot's room. */
-export function MascotBanner({ title, message, pose }: MascotBannerProps): ReactElement {
+export function MascotBanner({ title, message }: MascotBannerProps): ReactElement {
   const gradientId = useId();
   const isLargeText = useIsLargeText();
   return (
@@ -40,7 +38,7 @@ export function MascotBanner({ title, message, pose }: MascotBannerProps): React
         </AdultText>
         <AdultText color={colors.onAccent}>{message}</AdultText>
       </View>
-      {!isLargeText && <Mascot pose={pose} size={100} />}
+      {!isLargeText && <Mascot pose="encouraging" size={100} />}
     </View>
   );
 }
@@ -49,12 +47,12 @@ const styles = StyleSheet.create({
   banner: {
     minHeight: 104,
     flexDirection: 'row',
-    alignItems: 'flex-end',
+    alignItems: 'center',
     paddingLeft: 20,
     paddingRight: spacing.md,
     borderRadius: radii.adultCard,
     backgroundColor: colors.adultPrimary,
     overflow: 'hidden',
   },
-  texts: { flex: 1, alignSelf: 'center', paddingVertical: spacing.lg },
+  texts: { flex: 1, paddingVertical: spacing.lg },
 });

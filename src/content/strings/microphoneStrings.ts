@@ -8,7 +8,10 @@ export const microphoneStrings = {
       title: 'Microphone is on',
       message: 'Speech is recognized on this device and never saved.',
     },
-    off: { title: 'Microphone is off', message: 'Speaking is skipped and no stars are lost.' },
+    off: {
+      title: 'Microphone is off',
+      message: 'Your child goes straight to writing, and no stars are lost.',
+    },
     speechPackMissing: {
       title: 'English speech pack needed',
       message: 'This free download lets the device recognize speech without the internet.',
@@ -16,7 +19,7 @@ export const microphoneStrings = {
     unsupported: {
       title: 'Not available on this device',
       message:
-        'It cannot recognize English offline, and your child’s voice is never sent to a server. Speaking is skipped and no stars are lost.',
+        'It cannot recognize English offline, so speaking is skipped and no stars are lost. A system update may help.',
     },
   },
   setUp: 'Set up microphone',

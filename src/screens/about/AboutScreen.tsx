@@ -31,7 +31,7 @@ export const AboutScreen = observer(function AboutScreen(): ReactElement {
   return (
     <AdultScreen title={aboutStrings.title} onBack={navigation.goBack}>
       <AdultScrollView>
-        <MascotBanner title={aboutStrings.headline} message={aboutStrings.summary} pose="writing" />
+        <MascotBanner title={aboutStrings.headline} message={aboutStrings.summary} />
         <Section title={aboutStrings.privacyTitle}>
           {privacyTopics.map(({ name, icon, accent }) => (
             <MediaRow

@@ -29,7 +29,7 @@ export const SampleCell = observer(function SampleCell({
   const { navigation, progress } = useStores();
   const isLocked = !collection.isPlayable(level);
   const starCount = progress.getStarCount(level.id);
-  const sample = progress.readLatestSample(level.id) ?? progress.readFirstSample(level.id);
+  const sample = progress.readPreviewSample(level.id);
   return (
     <PressableCard
       accessibilityLabel={`${reportStrings.formatLevelName(level)}, ${describeStatus(starCount, isLocked)}`}

@@ -9,6 +9,7 @@ import { colors, spacing, textButtonAccent } from '../../components/theme';
 import { gateStrings } from '../../content/strings/gateStrings';
 
 const NONZERO_DIGITS = [1, 2, 3, 4, 5, 6, 7, 8, 9];
+const MAX_DIGIT_FONT_SCALE = 1.5;
 
 interface KeypadProps {
   readonly keyHeight: number;
@@ -30,7 +31,7 @@ export function Keypad({ keyHeight, onDigit, onDelete, onConfirm }: KeypadProps)
       accessibilityLabel={String(digit)}
       onPress={() => onDigit(digit)}
     >
-      <AdultText variant="display" maxFontSizeMultiplier={1.5}>
+      <AdultText variant="display" maxFontSizeMultiplier={MAX_DIGIT_FONT_SCALE}>
         {digit}
       </AdultText>
     </RaisedPressable>

@@ -27,7 +27,6 @@ export const Overview = observer(function Overview(): ReactElement {
       <MascotBanner
         title={parentsCornerStrings.formatLevelTotal(catalog.completedLevelCount)}
         message={parentsCornerStrings.formatStarTotal(catalog.totalStarCount)}
-        pose="encouraging"
       />
       <Shortcuts />
       <SectionTitle title={parentsCornerStrings.practice.title} />

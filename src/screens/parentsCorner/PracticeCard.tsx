@@ -29,7 +29,7 @@ export const PracticeCard = observer(function PracticeCard(): ReactElement {
       )}
       {catalog.practiceLevels.map(({ level, progress: latestRun }) => {
         const levelName = reportStrings.formatLevelName(level);
-        const sample = progress.readLatestSample(level.id) ?? progress.readFirstSample(level.id);
+        const sample = progress.readPreviewSample(level.id);
         return (
           <MediaRow
             key={level.id}

@@ -30,6 +30,7 @@ export const MainPurchaseButton = observer(function MainPurchaseButton(): ReactE
   return (
     <AdultButton
       label={status === 'buying' ? purchaseStrings.buying : purchaseStrings.formatBuy(displayPrice)}
+      variant={status === 'pending' ? 'secondary' : 'primary'}
       isBusy={status === 'buying'}
       isDisabled={restore.status === 'restoring'}
       onPress={purchase.buyFullUnlock}

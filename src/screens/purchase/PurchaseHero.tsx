@@ -17,7 +17,7 @@ import { useStores } from '../../stores/useStores';
 const iconPlacements = [
   { categoryId: 'animals', x: 0.12, y: 0.58, rotate: '-10deg' },
   { categoryId: 'colors', x: 0.24, y: 0.25, rotate: '-6deg' },
-  { categoryId: 'numbers', x: 0.5, y: 0.16, rotate: '0deg' },
+  { categoryId: 'numbers', x: 0.5, y: 0.18, rotate: '0deg' },
   { categoryId: 'school', x: 0.76, y: 0.25, rotate: '10deg' },
   { categoryId: 'hospital', x: 0.88, y: 0.56, rotate: '8deg' },
 ] as const;

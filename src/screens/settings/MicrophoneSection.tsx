@@ -5,7 +5,7 @@ import { MicrophoneSlashIcon } from 'phosphor-react-native/src/icons/MicrophoneS
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PREVIEW_SIZE, SwitchRow } from './SwitchRow';
+import { SwitchRow } from './SwitchRow';
 import { AdultButton } from '../../components/adult/AdultButton';
 import { IconDisc } from '../../components/adult/IconDisc';
 import { MediaRow } from '../../components/adult/MediaRow';
@@ -36,21 +36,20 @@ export const MicrophoneSection = observer(function MicrophoneSection(): ReactEle
         isOn={isSpeakingEnabled}
         onChange={(isOn) => settings.updateSettings({ isSpeakingEnabled: isOn })}
       >
-        <Mascot pose={isSpeakingEnabled ? 'listening' : 'writing'} size={PREVIEW_SIZE} />
+        <Mascot pose={isSpeakingEnabled ? 'listening' : 'writing'} size={56} />
       </SwitchRow>
       <View style={styles.divider} />
       <MediaRow
         media={<IconDisc {...statusIcons[status]} />}
         {...microphoneStrings.statuses[status]}
       />
-      {(status === 'notAsked' || status === 'speechPackMissing') && (
+      {status === 'notAsked' || status === 'speechPackMissing' ? (
         <AdultButton
           variant="secondary"
           label={status === 'notAsked' ? microphoneStrings.setUp : microphoneStrings.getSpeechPack}
           onPress={() => navigation.openAdultScreen({ name: 'MicrophoneSetup' })}
         />
-      )}
-      {(status === 'on' || status === 'off') && (
+      ) : (
         <SystemSettingsButton
           hasFailed={externalLinks.failedLinkName === 'systemSettings'}
           onPress={externalLinks.requestSystemSettings}

@@ -13,6 +13,7 @@ import { spokenStrings } from '../../content/strings/spokenStrings';
 import type { SpeechRate } from '../../domain/settings/settings';
 import { useStores } from '../../stores/useStores';
 
+// The slider passes a value of 0 to its native view as undefined, so the values start at 1.
 const sliderValues: Readonly<Record<SpeechRate, number>> = { slow: 1, normal: 2 };
 const strings = settingsStrings.speechRate;
 
@@ -57,7 +58,7 @@ export const SpeechRateSection = observer(function SpeechRateSection(): ReactEle
           <View style={[styles.track, selectedRate === 'normal' && styles.filledTrack]} />
           <Slider
             accessibilityLabel={strings.title}
-            aria-valuetext={strings[selectedRate]}
+            accessibilityValue={{ text: strings[selectedRate] }}
             minimumValue={sliderValues.slow}
             maximumValue={sliderValues.normal}
             step={1}

@@ -6,7 +6,7 @@ import { MediaRow } from '../../components/adult/MediaRow';
 import { pressStyles } from '../../components/adult/pressStyles';
 import { colors, radii } from '../../components/theme';
 
-export const PREVIEW_SIZE = 64;
+const PREVIEW_SIZE = 64;
 
 interface SwitchRowProps {
   readonly label: string;
