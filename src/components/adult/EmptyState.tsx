@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Mascot } from '../mascot/Mascot';
@@ -11,16 +11,9 @@ interface EmptyStateProps {
   readonly title: string;
   /** Says what to do next. */
   readonly message: string;
-  /** The button that does it. */
-  readonly children?: ReactNode;
 }
 
-export function EmptyState({
-  pose = 'writing',
-  title,
-  message,
-  children,
-}: EmptyStateProps): ReactElement {
+export function EmptyState({ pose = 'writing', title, message }: EmptyStateProps): ReactElement {
   return (
     <View style={styles.container}>
       <View style={styles.mascot}>
@@ -34,7 +27,6 @@ export function EmptyState({
           {message}
         </AdultText>
       </View>
-      {children}
     </View>
   );
 }
