@@ -11,7 +11,7 @@ import { createTrace, type Ink } from '../../test/support/levelPlay/sampleInk';
 import { dragTouch } from '../support/dragTouch';
 import { getButton } from '../support/tap';
 
-export function getCanvas(page: Page): Locator {
+function getCanvas(page: Page): Locator {
   return page.getByLabel(CANVAS_LABEL_PATTERN);
 }
 

@@ -27,7 +27,7 @@ export interface TrackedPointer {
   readonly isResting: boolean;
 }
 
-export interface PointerUpdate {
+interface PointerUpdate {
   readonly pointers: readonly TrackedPointer[];
   readonly finishedStroke: Stroke | null;
 }
