@@ -40,13 +40,12 @@ export class MicrophoneStore {
   }
 
   async refreshStatus(): Promise<void> {
-    await Promise.allSettled([
-      this.listener.getPermission().then(this.setPermission),
-      this.listener.getAvailability().then(this.setAvailability),
-    ]);
+    await Promise.all([this.refreshPermission(), this.refreshAvailability()]);
   }
 
   requestPermission(): Promise<void> {
+    // Read during the prompt, so that a stale availability does not report `on` after a grant.
+    void this.refreshAvailability();
     return this.awaitRequest(this.listener.requestPermission().then(this.setPermission));
   }
 
@@ -56,6 +55,16 @@ export class MicrophoneStore {
 
   dismissFailure(): void {
     this.hasRequestFailed = false;
+  }
+
+  private async refreshPermission(): Promise<void> {
+    const permission = await this.listener.getPermission().catch(() => null);
+    if (permission !== null) this.setPermission(permission);
+  }
+
+  private async refreshAvailability(): Promise<void> {
+    const availability = await this.listener.getAvailability().catch(() => null);
+    if (availability !== null) this.setAvailability(availability);
   }
 
   private async awaitRequest(request: Promise<void>): Promise<void> {
