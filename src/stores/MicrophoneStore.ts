@@ -1,3 +1,4 @@
+import { resolveOrFallback, STATUS_TIMEOUT_MS } from './async/resolveOrFallback';
 import { makeStoreObservable } from './makeStoreObservable';
 import type { SettingsStore } from './SettingsStore';
 import {
@@ -8,10 +9,7 @@ import {
 } from '../domain/speech/microphone';
 import type { SpeechListener } from '../services/SpeechListener';
 
-/**
- * Whether the app can listen. No screen waits on these calls, so they need no timeout: after a
- * failed call the last known status stays.
- */
+/** Whether the app can listen. If the platform does not answer, the last known status stays. */
 export class MicrophoneStore {
   availability: RecognitionAvailability = 'available';
   /** True if the latest permission prompt or speech pack dialog could not be shown. */
@@ -44,9 +42,7 @@ export class MicrophoneStore {
   }
 
   requestPermission(): Promise<void> {
-    // Read during the prompt, so that a stale availability does not report `on` after a grant.
-    void this.refreshAvailability();
-    return this.awaitRequest(this.listener.requestPermission().then(this.setPermission));
+    return this.awaitRequest(this.listener.requestPermission());
   }
 
   downloadSpeechPack(): Promise<void> {
@@ -67,10 +63,12 @@ export class MicrophoneStore {
     if (availability !== null) this.setAvailability(availability);
   }
 
-  private async awaitRequest(request: Promise<void>): Promise<void> {
+  private async awaitRequest(request: Promise<unknown>): Promise<void> {
     this.dismissFailure();
     await request.catch(this.markRequestFailed);
-    await this.refreshStatus();
+    // Availability comes first, so that a stale value cannot make a new grant read as `on`.
+    await resolveOrFallback(this.refreshAvailability(), STATUS_TIMEOUT_MS, null);
+    await this.refreshPermission();
   }
 
   private markRequestFailed(): void {
