@@ -1,10 +1,11 @@
+import { RecordStore } from '../src/stores/storage/RecordStore';
+import { SINGLETON_ID } from '../src/stores/storage/storageSchema';
+
 import { createFakeServices } from './fakes/createFakeServices';
 import type { FakeServices } from './fakes/createFakeServices';
 import { getDeviceState, updateDeviceState } from './fakes/deviceState';
 import type { DeviceState } from './fakes/deviceState';
 import { DEVICE_STATE_KEY } from './storageKeys';
-import { RecordStore } from '../src/stores/storage/RecordStore';
-import { SINGLETON_ID } from '../src/stores/storage/storageSchema';
 
 const NEW_DEVICE_STATE: DeviceState = {
   ...getDeviceState(createFakeServices()),

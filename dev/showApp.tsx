@@ -1,9 +1,10 @@
 import { registerRootComponent } from 'expo';
 
+import { App } from '../src/App';
+
 import { loadDeviceState, saveDeviceState } from './devicePersistence';
 import { updateDeviceState } from './fakes/deviceState';
 import type { PreviewHandle } from './previewHandle';
-import { App } from '../src/App';
 import { createPreviewServices } from './services/createPreviewServices';
 import type { PreviewServices } from './services/createPreviewServices';
 

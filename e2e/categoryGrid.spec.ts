@@ -1,11 +1,12 @@
 import { expect } from '@playwright/test';
 
+import { childStrings } from '../src/content/strings/childStrings';
+import { buildCategoryProgress } from '../test/screens/buildCategoryProgress';
+
 import { playLevel } from './levelPlay/playLevel';
 import { openApp } from './support/openApp';
 import { getButton, tapButton } from './support/tap';
 import { test } from './support/test';
-import { childStrings } from '../src/content/strings/childStrings';
-import { buildCategoryProgress } from '../test/screens/buildCategoryProgress';
 
 test('a list of 50 words opens at its first unfinished word', async ({ page }) => {
   const words = [...'abcde'].flatMap((first) => [...'abcdefghij'].map((second) => first + second));

@@ -1,5 +1,7 @@
 import { expect } from '@playwright/test';
 
+import { createScribble, createTrace } from '../test/support/levelPlay/sampleInk';
+
 import { toPagePoints } from './levelPlay/drawInk';
 import {
   advanceToWrite,
@@ -14,7 +16,6 @@ import { dragTouch } from './support/dragTouch';
 import { openApp } from './support/openApp';
 import { getButton, tapButton } from './support/tap';
 import { test } from './support/test';
-import { createScribble, createTrace } from '../test/support/levelPlay/sampleInk';
 
 for (const word of ['A', 'dog']) {
   test(`awards 3 stars for playing "${word}" from Home`, async ({ page }) => {

@@ -1,13 +1,14 @@
 import { expect } from '@playwright/test';
 import type { Page } from '@playwright/test';
 
+import { childStrings } from '../src/content/strings/childStrings';
+import { levelPlayStrings } from '../src/content/strings/levelPlayStrings';
+import { getSpeakPraise } from '../src/content/strings/spokenStrings';
+
 import { openLevel } from './levelPlay/playLevel';
 import { openApp } from './support/openApp';
 import { getButton, tapButton } from './support/tap';
 import { test } from './support/test';
-import { childStrings } from '../src/content/strings/childStrings';
-import { levelPlayStrings } from '../src/content/strings/levelPlayStrings';
-import { getSpeakPraise } from '../src/content/strings/spokenStrings';
 
 async function openMicrophone(page: Page, word: string): Promise<void> {
   await openLevel(page, word);

@@ -1,11 +1,12 @@
 import { expect, type Locator } from '@playwright/test';
 
+import { createWords } from '../test/support/wordLists/createWords';
+
 import { openLevel, playLevel } from './levelPlay/playLevel';
 import { dragTouch } from './support/dragTouch';
 import { getButton, tapButton } from './support/tap';
 import { test } from './support/test';
 import { getField, openNewList, openStoredList } from './wordLists/editWordList';
-import { createWords } from '../test/support/wordLists/createWords';
 
 const DRAG_STEP_COUNT = 20;
 

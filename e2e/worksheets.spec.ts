@@ -1,10 +1,11 @@
 import { expect } from '@playwright/test';
 
-import { test } from './support/test';
 import { builtInLevels } from '../src/content/levels';
 import { worksheetStrings } from '../src/content/strings/worksheetStrings';
 import { createWorksheetRow } from '../src/domain/worksheets/createWorksheetRow';
 import { renderWorksheetHtml } from '../src/domain/worksheets/renderWorksheetHtml';
+
+import { test } from './support/test';
 
 for (const format of ['Letter', 'A4']) {
   // 17 rows would take 4 pages if rows could split, and 6 pages at three rows each.

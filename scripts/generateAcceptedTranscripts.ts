@@ -2,13 +2,14 @@
 
 import { writeFileSync } from 'node:fs';
 
-import { deriveTranscripts } from './speech/deriveTranscripts';
-import { additionalTranscripts, excludedWords } from './speech/transcriptOverrides';
 import { builtInLevels } from '../src/content/levels';
 import type { Level } from '../src/domain/levels/level';
 import { fillers } from '../src/domain/speech/fillers';
 import { isSpeechMatch } from '../src/domain/speech/isSpeechMatch';
 import { normalizeTranscript } from '../src/domain/speech/normalizeTranscript';
+
+import { deriveTranscripts } from './speech/deriveTranscripts';
+import { additionalTranscripts, excludedWords } from './speech/transcriptOverrides';
 
 const OUTPUT_PATH = 'src/content/acceptedTranscripts.generated.json';
 

@@ -3,7 +3,7 @@ import { writeFileSync } from 'node:fs';
 import { fitGlyphModels } from './ink/fitGlyphModels';
 import { readInkSamples } from './ink/readInkSamples';
 
-const OUTPUT_PATH = 'src/domain/ink/glyphModels.generated.json';
+const OUTPUT_PATH = 'src/domain/ink/features/glyphModels.generated.json';
 
 const trainingDirectory = process.argv[2];
 if (trainingDirectory === undefined) {

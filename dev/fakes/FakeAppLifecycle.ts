@@ -1,5 +1,6 @@
-import { Emitter } from './Emitter';
 import type { AppLifecycle } from '../../src/services/AppLifecycle';
+
+import { Emitter } from './Emitter';
 
 export class FakeAppLifecycle implements AppLifecycle {
   isSplashScreenVisible = true;

@@ -1,6 +1,3 @@
-import { Emitter } from './Emitter';
-import type { FakeConnectivityMonitor } from './FakeConnectivityMonitor';
-import { waitForDelay } from './waitForDelay';
 import { FULL_UNLOCK_PRODUCT_ID } from '../../src/domain/purchase/entitlement';
 import { BillingError } from '../../src/services/BillingService';
 import type {
@@ -10,6 +7,10 @@ import type {
   Purchase,
   PurchaseUpdate,
 } from '../../src/services/BillingService';
+
+import { Emitter } from './Emitter';
+import type { FakeConnectivityMonitor } from './FakeConnectivityMonitor';
+import { waitForDelay } from './waitForDelay';
 
 export const PAYMENT_SHEET_DURATION_MS = 1000;
 

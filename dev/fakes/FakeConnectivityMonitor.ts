@@ -1,5 +1,6 @@
-import { Emitter } from './Emitter';
 import type { ConnectivityMonitor } from '../../src/services/ConnectivityMonitor';
+
+import { Emitter } from './Emitter';
 
 export class FakeConnectivityMonitor implements ConnectivityMonitor {
   isConnected = true;

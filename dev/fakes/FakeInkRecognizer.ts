@@ -1,6 +1,7 @@
-import { waitForDelay } from './waitForDelay';
 import type { Stroke } from '../../src/domain/ink/stroke';
 import type { InkCandidate, InkRecognizer } from '../../src/services/InkRecognizer';
+
+import { waitForDelay } from './waitForDelay';
 
 export const DOWNLOAD_DURATION_MS = 2500;
 

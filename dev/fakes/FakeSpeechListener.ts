@@ -1,4 +1,3 @@
-import { waitForDelay } from './waitForDelay';
 import type {
   MicrophonePermission,
   RecognitionAvailability,
@@ -9,6 +8,8 @@ import type {
   CaptureRequest,
   SpeechListener,
 } from '../../src/services/SpeechListener';
+
+import { waitForDelay } from './waitForDelay';
 
 /** The time before each interim result of a scripted capture, and before its end. */
 const SPEECH_RESULT_DELAY_MS = 600;

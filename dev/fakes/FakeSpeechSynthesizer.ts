@@ -1,6 +1,7 @@
-import { waitForDelay } from './waitForDelay';
 import type { SpeechRate } from '../../src/domain/settings/settings';
 import type { SpeechSynthesizer } from '../../src/services/SpeechSynthesizer';
+
+import { waitForDelay } from './waitForDelay';
 
 const UTTERANCE_DURATION_MS = 200;
 

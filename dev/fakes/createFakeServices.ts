@@ -1,3 +1,5 @@
+import type { Services } from '../../src/services/Services';
+
 import { FakeAppLifecycle } from './FakeAppLifecycle';
 import { FakeBillingService } from './FakeBillingService';
 import { FakeConnectivityMonitor } from './FakeConnectivityMonitor';
@@ -9,7 +11,6 @@ import { FakeKeyValueStorage } from './FakeKeyValueStorage';
 import { FakeLinkOpener } from './FakeLinkOpener';
 import { FakeSpeechListener } from './FakeSpeechListener';
 import { FakeSpeechSynthesizer } from './FakeSpeechSynthesizer';
-import type { Services } from '../../src/services/Services';
 
 export interface FakeServices extends Services {
   readonly appLifecycle: FakeAppLifecycle;

@@ -1,10 +1,11 @@
-import type { FakeServices } from './createFakeServices';
-import type { Ownership, PurchaseOutcome, StoreAvailability } from './FakeBillingService';
-import type { DownloadOutcome } from './FakeInkRecognizer';
 import type {
   MicrophonePermission,
   RecognitionAvailability,
 } from '../../src/domain/speech/microphone';
+
+import type { FakeServices } from './createFakeServices';
+import type { Ownership, PurchaseOutcome, StoreAvailability } from './FakeBillingService';
+import type { DownloadOutcome } from './FakeInkRecognizer';
 
 /** The simulated conditions outside the app. They outlive a restart of the app. */
 export interface DeviceState {

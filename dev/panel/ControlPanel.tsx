@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 
 import { removeOwnership, resetDevice } from '../devicePersistence';
+import type { PreviewServices } from '../services/createPreviewServices';
+
 import { DeviceFieldMenu } from './DeviceFieldMenu';
 import { deviceFields, storeFields } from './deviceFields';
 import { OutputSection } from './OutputSection';
 import { SpeechSection } from './SpeechSection';
 import { usePeriodicRefresh } from './usePeriodicRefresh';
-import type { PreviewServices } from '../services/createPreviewServices';
 
 interface Props {
   readonly services: PreviewServices;

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 
-import type { DeviceField } from './deviceFields';
 import type { FakeServices } from '../fakes/createFakeServices';
 import { getDeviceState, updateDeviceState } from '../fakes/deviceState';
+
+import type { DeviceField } from './deviceFields';
 
 interface Props {
   readonly services: FakeServices;

@@ -1,6 +1,6 @@
 import { classifyGlyph } from '../../src/domain/ink/classifyGlyph';
+import { getInkBounds } from '../../src/domain/ink/geometry/getInkBounds';
 import { getGuideStrokes } from '../../src/domain/ink/getGuideStrokes';
-import { getInkBounds } from '../../src/domain/ink/getInkBounds';
 import { glyphCharacters } from '../../src/domain/ink/glyphTable';
 import type { Stroke } from '../../src/domain/ink/stroke';
 import type { InkCandidate } from '../../src/services/InkRecognizer';

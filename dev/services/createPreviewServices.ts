@@ -1,11 +1,12 @@
+import type { FakeServices } from '../fakes/createFakeServices';
+import { createFakeServices } from '../fakes/createFakeServices';
+
 import { BrowserDocumentPrinter } from './BrowserDocumentPrinter';
 import { BrowserEffectPlayer } from './BrowserEffectPlayer';
 import { BrowserKeyValueStorage } from './BrowserKeyValueStorage';
 import { BrowserSpeechSynthesizer } from './BrowserSpeechSynthesizer';
 import { ClassifierInkRecognizer } from './ClassifierInkRecognizer';
 import { PanelSpeechListener } from './PanelSpeechListener';
-import type { FakeServices } from '../fakes/createFakeServices';
-import { createFakeServices } from '../fakes/createFakeServices';
 
 export interface PreviewServices extends FakeServices {
   readonly speechListener: PanelSpeechListener;

@@ -1,6 +1,5 @@
 import { expect, type Page } from '@playwright/test';
 
-import { drawInk, traceRemainingGlyphs } from './drawInk';
 import { childStrings } from '../../src/content/strings/childStrings';
 import { levelPlayStrings } from '../../src/content/strings/levelPlayStrings';
 import type { DeviceOptions } from '../../test/support/app/createDevice';
@@ -9,6 +8,8 @@ import type { Ink } from '../../test/support/levelPlay/sampleInk';
 import { queueTranscripts } from '../support/device';
 import { openApp } from '../support/openApp';
 import { getButton, tapButton, waitForInputGuard } from '../support/tap';
+
+import { drawInk, traceRemainingGlyphs } from './drawInk';
 
 /** Goes from Home to the Listen stage of a built-in level, or of a word of the only list. */
 export async function openLevel(page: Page, word: string): Promise<void> {

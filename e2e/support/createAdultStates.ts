@@ -1,11 +1,12 @@
 import { expect, type Page } from '@playwright/test';
 
+import { childStrings } from '../../src/content/strings/childStrings';
+import type { DeviceOptions } from '../../test/support/app/createDevice';
+
 import type { AppState } from './appState';
 import { openApp } from './openApp';
 import { passGate } from './passGate';
 import { tapButton } from './tap';
-import { childStrings } from '../../src/content/strings/childStrings';
-import type { DeviceOptions } from '../../test/support/app/createDevice';
 
 /** The name of a button to tap, or any other action. */
 export type Step = string | RegExp | ((page: Page) => Promise<void>);

@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import { getButton, waitForInputGuard } from './tap';
 import { GATE_QUESTION_PATTERN, solveGateQuestion } from '../../test/support/app/solveGateQuestion';
+
+import { getButton, waitForInputGuard } from './tap';
 
 /** Reads the open gate's question and confirms the correct answer. */
 export async function passGate(page: Page): Promise<void> {

@@ -1,8 +1,9 @@
 import { expect } from '@playwright/test';
 import type { Locator, Page } from '@playwright/test';
 
-import { waitForPageTime } from './waitForPageTime';
 import { INPUT_GUARD_MS } from '../../src/stores/guidance/InputGuardStore';
+
+import { waitForPageTime } from './waitForPageTime';
 
 const RENDER_DELAY_MS = 100;
 

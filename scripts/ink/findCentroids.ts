@@ -1,4 +1,4 @@
-import type { Features } from '../../src/domain/ink/extractFeatures';
+import type { Features } from '../../src/domain/ink/features/extractFeatures';
 
 const ITERATION_COUNT = 15;
 /** A smaller cluster can be the rotated copies of a single sample, which is not a style. */

@@ -1,3 +1,14 @@
+import { extractFeatures, type Features } from '../../src/domain/ink/features/extractFeatures';
+import { extractSkeleton } from '../../src/domain/ink/features/extractSkeleton';
+import type { GlyphModel } from '../../src/domain/ink/features/glyphModel';
+import {
+  encodeTemplate,
+  getBestSimilarity,
+  type Template,
+} from '../../src/domain/ink/features/template';
+import { glyphCharacters } from '../../src/domain/ink/glyphTable';
+import type { Stroke } from '../../src/domain/ink/stroke';
+
 import { findCentroids, getCentroid } from './findCentroids';
 import {
   getCompleteGuides,
@@ -8,12 +19,6 @@ import {
 import { fitToGuide, rotateInk, truncateInk } from './inkTransforms';
 import type { InkSample } from './readInkSamples';
 import { simulateTraces } from './simulateTraces';
-import { extractFeatures, type Features } from '../../src/domain/ink/extractFeatures';
-import { extractSkeleton } from '../../src/domain/ink/extractSkeleton';
-import type { GlyphModel } from '../../src/domain/ink/glyphModel';
-import { glyphCharacters } from '../../src/domain/ink/glyphTable';
-import type { Stroke } from '../../src/domain/ink/stroke';
-import { encodeTemplate, getBestSimilarity, type Template } from '../../src/domain/ink/template';
 
 const COMPLETE_CENTROID_COUNT = 8;
 const LONG_STEMMED_CENTROID_COUNT = 3;

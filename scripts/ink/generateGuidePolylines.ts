@@ -1,7 +1,8 @@
 import { writeFileSync } from 'node:fs';
 
-import { flattenPath } from './flattenPath';
 import { getGlyph, glyphCharacters } from '../../src/domain/ink/glyphTable';
+
+import { flattenPath } from './flattenPath';
 
 const OUTPUT_PATH = 'src/domain/ink/guidePolylines.generated.json';
 

@@ -1,7 +1,8 @@
-import { fitToGuide, lengthenStems, reverseInk, truncateInk } from './inkTransforms';
 import { getGuideStrokes } from '../../src/domain/ink/getGuideStrokes';
 import { isDotted, isStrokeRequired } from '../../src/domain/ink/glyphTraits';
 import type { Stroke } from '../../src/domain/ink/stroke';
+
+import { fitToGuide, lengthenStems, reverseInk, truncateInk } from './inkTransforms';
 
 const STEMMED_CHARACTERS = 'bdghikpqy';
 const CHILD_STEM_FACTOR = 1.9;

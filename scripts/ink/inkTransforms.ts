@@ -1,9 +1,9 @@
+import { getInkBounds } from '../../src/domain/ink/geometry/getInkBounds';
+import { getInkLength } from '../../src/domain/ink/geometry/getInkLength';
+import { getInkSize } from '../../src/domain/ink/geometry/getInkSize';
+import { resampleStroke } from '../../src/domain/ink/geometry/resampleStroke';
 import { getGuideStrokes } from '../../src/domain/ink/getGuideStrokes';
-import { getInkBounds } from '../../src/domain/ink/getInkBounds';
-import { getInkLength } from '../../src/domain/ink/getInkLength';
-import { getInkSize } from '../../src/domain/ink/getInkSize';
 import { RULED_LINES } from '../../src/domain/ink/glyphTable';
-import { resampleStroke } from '../../src/domain/ink/resampleStroke';
 import type { Point, Stroke } from '../../src/domain/ink/stroke';
 
 const TRUNCATION_POINT_COUNT = 200;

@@ -1,11 +1,12 @@
-import { fitToGuide, mirrorInk, truncateInk } from './inkTransforms';
-import type { Measurement } from './measurement';
-import type { InkSample } from './readInkSamples';
 import { assessGlyph, type GlyphAssessment } from '../../src/domain/ink/assessGlyph';
 import { classifyGlyph } from '../../src/domain/ink/classifyGlyph';
 import { glyphCharacters } from '../../src/domain/ink/glyphTable';
 import { isSymmetric } from '../../src/domain/ink/glyphTraits';
 import type { Stroke } from '../../src/domain/ink/stroke';
+
+import { fitToGuide, mirrorInk, truncateInk } from './inkTransforms';
+import type { Measurement } from './measurement';
+import type { InkSample } from './readInkSamples';
 
 const CHARACTER_GROUPS = [
   { name: 'lower case', pattern: /[a-z]/, minAccuracy: 88 },

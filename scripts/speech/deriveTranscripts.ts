@@ -1,8 +1,9 @@
+import type { Level } from '../../src/domain/levels/level';
+
 import { getPhonemeDistance } from './getPhonemeDistance';
 import { listChildPronunciations } from './listChildPronunciations';
 import { getPronunciations, type Pronunciation, pronunciationsByWord } from './pronunciations';
 import { multiplesOfTen } from './transcriptOverrides';
-import type { Level } from '../../src/domain/levels/level';
 
 /** Allows one change of voicing or place, one neighboring vowel, or one added weak consonant. */
 const MAX_PHONEME_DISTANCE = 0.5;

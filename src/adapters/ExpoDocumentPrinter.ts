@@ -2,8 +2,9 @@ import { Asset } from 'expo-asset';
 import { File } from 'expo-file-system';
 import { printAsync } from 'expo-print';
 
-import { getErrorCode } from './getErrorCode';
 import type { DocumentPrinter } from '../services/DocumentPrinter';
+
+import { getErrorCode } from './getErrorCode';
 
 /** iOS rejects with this code when the print dialog is dismissed. Android resolves. */
 const CANCELLATION_ERROR_CODE = 'ERR_PRINT_INCOMPLETE';

@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import type { Services } from '../services/Services';
+
 import { AudioSession } from './audio/AudioSession';
 import { ExpoEffectPlayer } from './audio/ExpoEffectPlayer';
 import { ExpoSpeechListener } from './audio/ExpoSpeechListener';

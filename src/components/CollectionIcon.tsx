@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 
+import type { LevelCollection } from '../domain/levels/levelCollection';
+
 import { getAccentByIndex } from './getAccentByIndex';
 import { GlyphText } from './GlyphText';
 import { LetterTile } from './LetterTile';
 import { Picture } from './Picture';
 import { accents } from './theme';
-import type { LevelCollection } from '../domain/levels/levelCollection';
 
 const GLYPHS_PREFIX = 'glyphs:';
 

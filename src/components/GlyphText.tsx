@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
+import { getGlyph, RULED_LINES } from '../domain/ink/glyphTable';
+
 import { layOutGlyphText } from './layOutGlyphText';
 import { colors } from './theme';
-import { getGlyph, RULED_LINES } from '../domain/ink/glyphTable';
 
 /** In glyph units. */
 const STROKE_WIDTHS = { regular: 13, bold: 18 } as const;

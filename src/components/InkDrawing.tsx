@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
+import { getInkBounds } from '../domain/ink/geometry/getInkBounds';
+import type { Stroke } from '../domain/ink/stroke';
+
 import { formatInkPath } from './formatInkPath';
 import { colors } from './theme';
-import { getInkBounds } from '../domain/ink/getInkBounds';
-import type { Stroke } from '../domain/ink/stroke';
 
 /** In glyph units. */
 const STROKE_WIDTH = 11;

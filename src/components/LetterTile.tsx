@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { glyphCharacters } from '../domain/ink/glyphTable';
+
 import { ChildText } from './ChildText';
 import { GlyphText } from './GlyphText';
 import { type Accent, colors } from './theme';
-import { glyphCharacters } from '../domain/ink/glyphTable';
 
 const LETTER_OR_DIGIT_PATTERN = /[\p{L}\d]/u;
 

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 
+import type { Level } from '../domain/levels/level';
+
 import { getAccentByIndex } from './getAccentByIndex';
 import { LetterTile } from './LetterTile';
 import { PaintBlot } from './PaintBlot';
 import { Picture } from './Picture';
-import type { Level } from '../domain/levels/level';
 
 interface LevelPictureProps {
   readonly level: Level;

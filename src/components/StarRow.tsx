@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import Svg from 'react-native-svg';
 
-import { STAR_SIDE, StarShape } from './StarShape';
 import { MAX_STAR_COUNT } from '../domain/progress/progress';
+
+import { STAR_SIDE, StarShape } from './StarShape';
 
 interface StarRowProps {
   readonly starCount: number;

@@ -1,6 +1,7 @@
+import type { CategoryId } from '../domain/levels/level';
+
 import type { SceneryName } from './scenery/sceneries';
 import { type Accent, accents } from './theme';
-import type { CategoryId } from '../domain/levels/level';
 
 interface CollectionTheme {
   readonly accent: Accent;

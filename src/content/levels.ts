@@ -1,7 +1,8 @@
+import type { Category, CategoryId, Level, LevelKind } from '../domain/levels/level';
+
 import generatedTranscripts from './acceptedTranscripts.generated.json';
 import { categories } from './categories';
 import { type LevelDefinition, levelDefinitions } from './levelDefinitions';
-import type { Category, CategoryId, Level, LevelKind } from '../domain/levels/level';
 
 /** The number of free levels at the start of a partly free category: the letters A to P. */
 const FREE_LEVEL_COUNT = 16;

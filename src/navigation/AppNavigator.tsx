@@ -11,10 +11,11 @@ import { observer } from 'mobx-react-lite';
 import { type ReactElement, useEffect, useState } from 'react';
 import { BackHandler } from 'react-native';
 
-import { StackScreen } from './StackScreen';
 import { type Audience, routeAudiences } from '../stores/navigation/routes';
 import type { StackEntry } from '../stores/navigation/RouteStack';
 import { useStores } from '../stores/useStores';
+
+import { StackScreen } from './StackScreen';
 
 // The navigator has one route for each audience, since that is what decides the transition. It
 // knows no screen by name, so no navigation action or deep link can open one.

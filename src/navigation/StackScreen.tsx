@@ -2,8 +2,9 @@ import { useRoute } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
-import { RouteContent } from './RouteContent';
 import { useStores } from '../stores/useStores';
+
+import { RouteContent } from './RouteContent';
 
 /** Renders the store's stack entry that has the key of the enclosing navigator route. */
 export function StackScreen(): ReactElement {

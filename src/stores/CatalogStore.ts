@@ -1,8 +1,3 @@
-import { CollectionStore } from './CollectionStore';
-import { makeStoreObservable } from './makeStoreObservable';
-import type { ProgressStore } from './ProgressStore';
-import type { EntitlementStore } from './purchase/EntitlementStore';
-import type { WordListStore } from './WordListStore';
 import { categories } from '../content/categories';
 import { builtInLevels } from '../content/levels';
 import { categoryNames } from '../content/strings/categoryNames';
@@ -11,6 +6,12 @@ import type { LevelCollection } from '../domain/levels/levelCollection';
 import { type CompletedLevel, getCompletedLevels } from '../domain/progress/getCompletedLevels';
 import { needsPractice } from '../domain/progress/needsPractice';
 import { createCustomLevel } from '../domain/wordLists/createCustomLevel';
+
+import { CollectionStore } from './CollectionStore';
+import { makeStoreObservable } from './makeStoreObservable';
+import type { ProgressStore } from './ProgressStore';
+import type { EntitlementStore } from './purchase/EntitlementStore';
+import type { WordListStore } from './WordListStore';
 
 const MAX_PRACTICE_LEVEL_COUNT = 3;
 

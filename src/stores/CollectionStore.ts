@@ -1,9 +1,10 @@
-import { makeStoreObservable } from './makeStoreObservable';
-import type { ProgressStore } from './ProgressStore';
-import type { EntitlementStore } from './purchase/EntitlementStore';
 import { isLevelPlayable } from '../domain/levels/isLevelPlayable';
 import type { Level } from '../domain/levels/level';
 import type { LevelCollection } from '../domain/levels/levelCollection';
+
+import { makeStoreObservable } from './makeStoreObservable';
+import type { ProgressStore } from './ProgressStore';
+import type { EntitlementStore } from './purchase/EntitlementStore';
 
 /** One category or list with its totals, so that completing a level recomputes only its own. */
 export class CollectionStore {

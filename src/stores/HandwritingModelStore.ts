@@ -1,6 +1,7 @@
 import { MISSING_MODEL_STATUS, type ModelStatus } from '../domain/handwritingModel/modelStatus';
 import type { ConnectivityMonitor } from '../services/ConnectivityMonitor';
 import type { InkRecognizer } from '../services/InkRecognizer';
+
 import { CancellationScope } from './async/CancellationScope';
 import { resolveOrFallback, STATUS_TIMEOUT_MS } from './async/resolveOrFallback';
 import { makeStoreObservable } from './makeStoreObservable';

@@ -1,6 +1,3 @@
-import { resolveOrFallback, STATUS_TIMEOUT_MS } from './async/resolveOrFallback';
-import { makeStoreObservable } from './makeStoreObservable';
-import type { SettingsStore } from './SettingsStore';
 import {
   getMicrophoneStatus,
   type MicrophonePermission,
@@ -8,6 +5,10 @@ import {
   type RecognitionAvailability,
 } from '../domain/speech/microphone';
 import type { SpeechListener } from '../services/SpeechListener';
+
+import { resolveOrFallback, STATUS_TIMEOUT_MS } from './async/resolveOrFallback';
+import { makeStoreObservable } from './makeStoreObservable';
+import type { SettingsStore } from './SettingsStore';
 
 /** Whether the app can listen. If the platform does not answer, the last known status stays. */
 export class MicrophoneStore {

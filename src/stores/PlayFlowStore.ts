@@ -1,3 +1,10 @@
+import { spokenStrings } from '../content/strings/spokenStrings';
+import type { Stroke } from '../domain/ink/stroke';
+import type { Level } from '../domain/levels/level';
+import { calculateStars } from '../domain/progress/calculateStars';
+import type { LevelRun } from '../domain/progress/progress';
+import { selectNextLevel } from '../domain/progress/selectNextLevel';
+
 import type { CatalogStore } from './CatalogStore';
 import type { CollectionStore } from './CollectionStore';
 import { LevelCompleteStore } from './levelPlay/LevelCompleteStore';
@@ -7,12 +14,6 @@ import { makeStoreObservable } from './makeStoreObservable';
 import type { Route } from './navigation/routes';
 import type { RouteStack } from './navigation/RouteStack';
 import type { EntitlementStore } from './purchase/EntitlementStore';
-import { spokenStrings } from '../content/strings/spokenStrings';
-import type { Stroke } from '../domain/ink/stroke';
-import type { Level } from '../domain/levels/level';
-import { calculateStars } from '../domain/progress/calculateStars';
-import type { LevelRun } from '../domain/progress/progress';
-import { selectNextLevel } from '../domain/progress/selectNextLevel';
 
 /**
  * The child's way from Home into a level and on to the next. Each action names the screens that

@@ -1,12 +1,13 @@
 import { observable, type ObservableMap } from 'mobx';
 
-import { makeStoreObservable } from './makeStoreObservable';
-import type { RecordStore } from './storage/RecordStore';
 import { compactInk } from '../domain/ink/compactInk';
 import type { Stroke } from '../domain/ink/stroke';
 import { calculateStars } from '../domain/progress/calculateStars';
 import type { LevelRun, Progress } from '../domain/progress/progress';
 import type { WritingSample } from '../domain/progress/writingSample';
+
+import { makeStoreObservable } from './makeStoreObservable';
+import type { RecordStore } from './storage/RecordStore';
 
 // Samples are removed first, so that a termination leaves no sample without its progress record.
 const LEVEL_RECORD_TYPES = ['latestSample', 'firstSample', 'progress'] as const;

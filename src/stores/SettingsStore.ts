@@ -1,7 +1,8 @@
+import { DEFAULT_SETTINGS, type Settings } from '../domain/settings/settings';
+
 import { makeStoreObservable } from './makeStoreObservable';
 import type { RecordStore } from './storage/RecordStore';
 import { SINGLETON_ID } from './storage/storageSchema';
-import { DEFAULT_SETTINGS, type Settings } from '../domain/settings/settings';
 
 export class SettingsStore {
   values: Settings;

@@ -2,6 +2,7 @@ import { runInAction } from 'mobx';
 
 import type { SpeechRate } from '../domain/settings/settings';
 import type { SpeechSynthesizer } from '../services/SpeechSynthesizer';
+
 import { CancellationScope } from './async/CancellationScope';
 import { resolveOrFallback, STATUS_TIMEOUT_MS } from './async/resolveOrFallback';
 import { makeStoreObservable } from './makeStoreObservable';

@@ -1,8 +1,9 @@
-import { makeStoreObservable } from './makeStoreObservable';
-import type { ProgressStore } from './ProgressStore';
 import { applyListDraft } from '../domain/wordLists/applyListDraft';
 import type { CustomList, ListDraft } from '../domain/wordLists/customList';
 import type { IdGenerator } from '../services/IdGenerator';
+
+import { makeStoreObservable } from './makeStoreObservable';
+import type { ProgressStore } from './ProgressStore';
 import type { RecordStore } from './storage/RecordStore';
 
 /**

@@ -1,14 +1,15 @@
+import { worksheetStrings } from '../content/strings/worksheetStrings';
+import type { Level } from '../domain/levels/level';
+import { createWorksheetRow } from '../domain/worksheets/createWorksheetRow';
+import { renderWorksheetHtml } from '../domain/worksheets/renderWorksheetHtml';
+import type { DocumentPrinter } from '../services/DocumentPrinter';
+
 import { CancellationScope } from './async/CancellationScope';
 import { resolveOrFallback } from './async/resolveOrFallback';
 import type { CollectionStore } from './CollectionStore';
 import { makeStoreObservable } from './makeStoreObservable';
 import type { NavigationStore } from './navigation/NavigationStore';
 import type { SettingsStore } from './SettingsStore';
-import { worksheetStrings } from '../content/strings/worksheetStrings';
-import type { Level } from '../domain/levels/level';
-import { createWorksheetRow } from '../domain/worksheets/createWorksheetRow';
-import { renderWorksheetHtml } from '../domain/worksheets/renderWorksheetHtml';
-import type { DocumentPrinter } from '../services/DocumentPrinter';
 
 export const PREPARATION_TIMEOUT_MS = 15_000;
 

@@ -1,5 +1,6 @@
-import { CatalogStore } from './CatalogStore';
 import type { Services } from '../services/Services';
+
+import { CatalogStore } from './CatalogStore';
 import { IdlePromptStore } from './guidance/IdlePromptStore';
 import { InputGuardStore } from './guidance/InputGuardStore';
 import { InstructionStore } from './guidance/InstructionStore';

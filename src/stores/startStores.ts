@@ -1,7 +1,8 @@
 import { reaction, runInAction } from 'mobx';
 
-import type { RootStores } from './createStores';
 import type { Services } from '../services/Services';
+
+import type { RootStores } from './createStores';
 
 /** Subscribes the stores to the device and opens the first screen. Returns the stop function. */
 export function startStores(stores: RootStores, services: Services): () => void {

@@ -1,3 +1,10 @@
+import type { FakeServices } from '../../dev/fakes/createFakeServices';
+import type { CaptureRequest } from '../../src/services/SpeechListener';
+import { createStores } from '../../src/stores/createStores';
+import type { RootStores } from '../../src/stores/createStores';
+import { startStores } from '../../src/stores/startStores';
+import { restartServices } from '../support/app/restartServices';
+
 import type { Action } from './action';
 import { interceptMethod } from './interceptMethod';
 import { AudioInvariants } from './invariants/AudioInvariants';
@@ -6,12 +13,6 @@ import { LockInvariant } from './invariants/LockInvariant';
 import { StarInvariant } from './invariants/StarInvariant';
 import { injectFaults } from './serviceFaults';
 import type { FaultsByMethodName } from './serviceFaults';
-import type { FakeServices } from '../../dev/fakes/createFakeServices';
-import type { CaptureRequest } from '../../src/services/SpeechListener';
-import { createStores } from '../../src/stores/createStores';
-import type { RootStores } from '../../src/stores/createStores';
-import { startStores } from '../../src/stores/startStores';
-import { restartServices } from '../support/app/restartServices';
 
 interface AppProcess {
   readonly services: FakeServices;

@@ -1,12 +1,13 @@
 import assert from 'node:assert';
 
+import { updateDeviceState } from '../../dev/fakes/deviceState';
+import type { LevelPlayStore } from '../../src/stores/levelPlay/LevelPlayStore';
+import type { Route } from '../../src/stores/navigation/routes';
+
 import { createAction } from './action';
 import { getUserActions } from './actions/getUserActions';
 import { DOWNLOAD_METHOD_NAMES } from './serviceFaults';
 import type { Simulation } from './Simulation';
-import { updateDeviceState } from '../../dev/fakes/deviceState';
-import type { LevelPlayStore } from '../../src/stores/levelPlay/LevelPlayStore';
-import type { Route } from '../../src/stores/navigation/routes';
 
 const MAX_TURN_COUNT = 60;
 const TURN_DURATION_MS = 15_000;

@@ -1,5 +1,7 @@
 import * as fc from 'fast-check';
 
+import { createDevice } from '../support/app/createDevice';
+
 import { failOnUnhandledError } from './failOnUnhandledError';
 import { finishLevel } from './finishLevel';
 import { DEEP_STATES, getReachedStates } from './getReachedStates';
@@ -7,7 +9,6 @@ import { performStep } from './performStep';
 import { scenarioArbitrary } from './scenarioArbitrary';
 import type { Scenario } from './scenarioArbitrary';
 import { Simulation } from './Simulation';
-import { createDevice } from '../support/app/createDevice';
 
 const SEED = 1;
 const SEQUENCE_COUNT = Number(process.env.SEQUENCE_COUNT ?? 200);

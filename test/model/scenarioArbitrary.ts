@@ -1,10 +1,11 @@
 import * as fc from 'fast-check';
 
+import { builtInLevels } from '../../src/content/levels';
+import type { DeviceOptions } from '../support/app/createDevice';
+
 import type { Step } from './performStep';
 import { ASYNC_METHOD_NAMES, FAULTS } from './serviceFaults';
 import type { Fault } from './serviceFaults';
-import { builtInLevels } from '../../src/content/levels';
-import type { DeviceOptions } from '../support/app/createDevice';
 
 const MAX_STEP_COUNT = 200;
 

@@ -1,6 +1,7 @@
-import { interceptMethod } from './interceptMethod';
 import type { FakeServices } from '../../dev/fakes/createFakeServices';
 import { waitForDelay } from '../../dev/fakes/waitForDelay';
+
+import { interceptMethod } from './interceptMethod';
 
 /** A number delays the result by that many milliseconds. */
 export type Fault = 'error' | 'never' | number;

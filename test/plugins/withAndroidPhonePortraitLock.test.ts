@@ -1,5 +1,6 @@
-import { applySourceMod } from './applySourceMod';
 import withAndroidPhonePortraitLock from '../../plugins/withAndroidPhonePortraitLock';
+
+import { applySourceMod } from './applySourceMod';
 
 function patchMainActivity(contents) {
   const mod = { platform: 'android', modName: 'mainActivity' };

@@ -1,5 +1,6 @@
-import { applySourceMod } from './applySourceMod';
 import withoutMlKitMetrics from '../../plugins/withoutMlKitMetrics';
+
+import { applySourceMod } from './applySourceMod';
 
 const podfile = `target 'App' do
   post_install do |installer|

@@ -1,12 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 
-import { buildCategoryProgress } from './buildCategoryProgress';
-import { getPointedLabels } from './getPointedLabels';
 import { getGridLayout } from '../../src/components/childGrid/getGridLayout';
 import { advanceTime } from '../support/app/advanceTime';
 import { pressButton } from '../support/app/pressButton';
 import { renderApp } from '../support/app/renderApp';
+
+import { buildCategoryProgress } from './buildCategoryProgress';
+import { getPointedLabels } from './getPointedLabels';
 
 async function openAlphabet(completedLevelCount: number): Promise<void> {
   await renderApp({ progress: buildCategoryProgress('alphabet', completedLevelCount) });

@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { getPointedLabels } from './getPointedLabels';
 import * as gridLayout from '../../src/components/childGrid/getGridLayout';
 import { advanceTime } from '../support/app/advanceTime';
 import { pressButton } from '../support/app/pressButton';
 import { renderApp } from '../support/app/renderApp';
+
+import { getPointedLabels } from './getPointedLabels';
 
 async function openFailingScreen(): Promise<void> {
   await renderApp();

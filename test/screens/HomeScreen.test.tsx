@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildCategoryProgress } from './buildCategoryProgress';
-import { getPointedLabels } from './getPointedLabels';
 import { advanceTime } from '../support/app/advanceTime';
 import { renderApp } from '../support/app/renderApp';
+
+import { buildCategoryProgress } from './buildCategoryProgress';
+import { getPointedLabels } from './getPointedLabels';
 
 test('locks the six paid categories', async () => {
   await renderApp();

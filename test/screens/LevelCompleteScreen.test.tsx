@@ -1,7 +1,5 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildCategoryProgress } from './buildCategoryProgress';
-import { getPointedLabels } from './getPointedLabels';
 import { advanceTime } from '../support/app/advanceTime';
 import type { DeviceOptions } from '../support/app/createDevice';
 import { pressButton } from '../support/app/pressButton';
@@ -12,6 +10,9 @@ import {
   playLevel,
   submitScribbles,
 } from '../support/levelPlay/playLevel';
+
+import { buildCategoryProgress } from './buildCategoryProgress';
+import { getPointedLabels } from './getPointedLabels';
 
 const CELEBRATION_MS = 2000;
 

@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { getPointedLabels } from './getPointedLabels';
 import { advanceTime } from '../support/app/advanceTime';
 import { pressButton } from '../support/app/pressButton';
 import { renderApp } from '../support/app/renderApp';
+
+import { getPointedLabels } from './getPointedLabels';
 
 const wordLists = [
   { name: 'Family', words: ['Mia'] },

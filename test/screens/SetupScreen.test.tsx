@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { getPointedLabels } from './getPointedLabels';
 import { advanceTime } from '../support/app/advanceTime';
 import { renderApp } from '../support/app/renderApp';
+
+import { getPointedLabels } from './getPointedLabels';
 
 test('explains a failed download', async () => {
   await renderApp({ modelStatus: 'missing', downloadOutcome: 'failed' });

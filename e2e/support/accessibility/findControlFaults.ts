@@ -2,6 +2,7 @@ import type { ViewportSize } from '@playwright/test';
 
 import { childStrings } from '../../../src/content/strings/childStrings';
 import type { AppState } from '../appState';
+
 import type { Bounds, ControlMeasurement } from './measureControls';
 
 // The required sizes in dp. They repeat the theme's values, so that a change there fails the test.

@@ -1,8 +1,6 @@
 import { type AudioPlayer, createAudioPlayer } from 'expo-audio';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 
-import type { AudioSession } from './AudioSession';
-import { runBestEffort } from './runBestEffort';
 import collectionComplete from '../../../assets/sounds/collectionComplete.wav';
 import firstStar from '../../../assets/sounds/firstStar.wav';
 import glyphMatched from '../../../assets/sounds/glyphMatched.wav';
@@ -10,6 +8,9 @@ import secondStar from '../../../assets/sounds/secondStar.wav';
 import success from '../../../assets/sounds/success.wav';
 import thirdStar from '../../../assets/sounds/thirdStar.wav';
 import type { ChimeName, EffectPlayer } from '../../services/EffectPlayer';
+
+import type { AudioSession } from './AudioSession';
+import { runBestEffort } from './runBestEffort';
 
 const chimeAssets: Record<ChimeName, number> = {
   collectionComplete,

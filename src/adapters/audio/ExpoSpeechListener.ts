@@ -2,12 +2,13 @@ import { type PermissionResponse, PermissionStatus } from 'expo';
 import { ExpoSpeechRecognitionModule as recognizer } from 'expo-speech-recognition';
 import { AppState, Platform } from 'react-native';
 
+import type { MicrophonePermission, RecognitionAvailability } from '../../domain/speech/microphone';
+import type { CaptureOutcome, CaptureRequest, SpeechListener } from '../../services/SpeechListener';
+
 import type { AudioSession } from './AudioSession';
 import { closeMicrophone } from './closeMicrophone';
 import { RECOGNITION_LOCALE } from './recognitionOptions';
 import { runRecognizer } from './runRecognizer';
-import type { MicrophonePermission, RecognitionAvailability } from '../../domain/speech/microphone';
-import type { CaptureOutcome, CaptureRequest, SpeechListener } from '../../services/SpeechListener';
 
 /** Below Android 13, `requiresOnDeviceRecognition` is only a preference. */
 const MIN_ANDROID_API_LEVEL = 33;

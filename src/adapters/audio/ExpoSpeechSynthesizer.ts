@@ -1,11 +1,12 @@
 import * as Speech from 'expo-speech';
 import { Platform } from 'react-native';
 
+import type { SpeechRate } from '../../domain/settings/settings';
+import type { SpeechSynthesizer } from '../../services/SpeechSynthesizer';
+
 import type { AudioSession } from './AudioSession';
 import { runBestEffort } from './runBestEffort';
 import { selectOfflineVoice } from './selectOfflineVoice';
-import type { SpeechRate } from '../../domain/settings/settings';
-import type { SpeechSynthesizer } from '../../services/SpeechSynthesizer';
 
 /** Multiples of the engine's default rate, which suits adults. */
 const RATE_MULTIPLIERS: Record<SpeechRate, number> = { normal: 0.9, slow: 0.65 };

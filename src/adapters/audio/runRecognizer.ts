@@ -3,12 +3,13 @@ import {
   ExpoSpeechRecognitionModule as recognizer,
 } from 'expo-speech-recognition';
 
-import { RECOGNITION_OPTIONS } from './recognitionOptions';
 import {
   CAPTURE_WINDOW_MS,
   type CaptureOutcome,
   type CaptureRequest,
 } from '../../services/SpeechListener';
+
+import { RECOGNITION_OPTIONS } from './recognitionOptions';
 
 const START_TIMEOUT_MS = 4000;
 const FINAL_RESULT_TIMEOUT_MS = 1000;

@@ -7,6 +7,7 @@ import type {
   PurchaseUpdate,
 } from '../../services/BillingService';
 import { getErrorCode } from '../getErrorCode';
+
 import { finishPaidPurchase } from './finishPaidPurchase';
 import { runBillingOperation } from './runBillingOperation';
 import { toBillingError } from './toBillingError';

@@ -1,7 +1,8 @@
 import { initConnection } from 'expo-iap';
 
-import { toBillingError } from './toBillingError';
 import { BillingError } from '../../services/BillingService';
+
+import { toBillingError } from './toBillingError';
 
 /**
  * Connects to the app store, then runs `operation`. Rejects only with `BillingError`. It connects

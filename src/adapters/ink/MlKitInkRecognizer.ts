@@ -1,8 +1,9 @@
-import { createInkLine } from './createInkLine';
 import { InkRecognitionModule } from '../../../modules/ink-recognition/InkRecognitionModule';
 import { MODEL_LANGUAGE } from '../../domain/handwritingModel/modelStatus';
 import type { Stroke } from '../../domain/ink/stroke';
 import type { InkCandidate, InkRecognizer } from '../../services/InkRecognizer';
+
+import { createInkLine } from './createInkLine';
 
 export class MlKitInkRecognizer implements InkRecognizer {
   downloadModel(): Promise<void> {

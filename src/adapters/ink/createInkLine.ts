@@ -1,5 +1,5 @@
 import type { InkLine } from '../../../modules/ink-recognition/InkRecognitionModule';
-import { getInkBounds } from '../../domain/ink/getInkBounds';
+import { getInkBounds } from '../../domain/ink/geometry/getInkBounds';
 import { RULED_LINES } from '../../domain/ink/glyphTable';
 import type { Stroke } from '../../domain/ink/stroke';
 

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { Picture } from '../Picture';
 import { colors } from '../theme';
+
 import { MediaRow } from './MediaRow';
 import { PressableCard } from './PressableCard';
 

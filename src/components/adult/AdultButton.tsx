@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
 
 import { accents, colors, controlSizes, radii, spacing, textButtonAccent } from '../theme';
+
 import { AdultText } from './AdultText';
 import { pressStyles } from './pressStyles';
 import { RaisedPressable } from './RaisedPressable';

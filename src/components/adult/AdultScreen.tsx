@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { adultStrings } from '../../content/strings/adultStrings';
 import { colors, spacing } from '../theme';
+
 import { AdultText } from './AdultText';
 import { columnStyle } from './columnStyle';
 import { IconButton } from './IconButton';

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { spacing } from '../theme';
+
 import { columnStyle } from './columnStyle';
 
 interface AdultScrollViewProps {

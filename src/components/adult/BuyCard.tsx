@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { ActionCard } from './ActionCard';
 import { purchaseStrings } from '../../content/strings/purchaseStrings';
+
+import { ActionCard } from './ActionCard';
 
 export function BuyCard({ onPress }: { readonly onPress: () => void }): ReactElement {
   return (

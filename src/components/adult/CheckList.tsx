@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { accents, spacing } from '../theme';
+
 import { AdultCard } from './AdultCard';
 import { AdultText } from './AdultText';
 

@@ -9,6 +9,7 @@ import { getAccentByIndex } from '../getAccentByIndex';
 import { getCollectionTheme } from '../getCollectionTheme';
 import { Star } from '../Star';
 import { colors, radii, spacing } from '../theme';
+
 import { AdultText } from './AdultText';
 import { useIsLargeText } from './useIsLargeText';
 

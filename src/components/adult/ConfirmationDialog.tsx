@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { adultStrings } from '../../content/strings/adultStrings';
 import { colors, radii, spacing } from '../theme';
+
 import { AdultButton } from './AdultButton';
 import { AdultText } from './AdultText';
 

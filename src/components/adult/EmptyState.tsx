@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Mascot } from '../mascot/Mascot';
 import type { MascotPose } from '../mascot/mascotPoses';
 import { colors, spacing } from '../theme';
+
 import { AdultText } from './AdultText';
 
 interface EmptyStateProps {

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 
 import { colors, controlSizes, radii } from '../theme';
+
 import { pressStyles } from './pressStyles';
 
 interface IconButtonProps {

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
 
 import { colors, controlSizes, spacing } from '../theme';
+
 import { AdultText } from './AdultText';
 import { pressStyles } from './pressStyles';
 

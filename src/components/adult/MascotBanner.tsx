@@ -6,6 +6,7 @@ import { Decoration } from '../Decoration';
 import { Mascot } from '../mascot/Mascot';
 import { accents, colors, radii, spacing } from '../theme';
 import { VerticalGradient } from '../VerticalGradient';
+
 import { AdultText } from './AdultText';
 import { useIsLargeText } from './useIsLargeText';
 

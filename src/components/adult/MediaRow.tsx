@@ -2,6 +2,7 @@ import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../theme';
+
 import { TitledText } from './TitledText';
 import { useIsLargeText } from './useIsLargeText';
 

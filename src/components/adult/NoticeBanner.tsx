@@ -5,6 +5,7 @@ import { type ReactElement, useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { accents, colors, radii, spacing } from '../theme';
+
 import { AdultButton } from './AdultButton';
 import { AdultText } from './AdultText';
 

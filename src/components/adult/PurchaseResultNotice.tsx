@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { NoticeBanner, type NoticeTone } from './NoticeBanner';
 import { purchaseStrings } from '../../content/strings/purchaseStrings';
+
+import { NoticeBanner, type NoticeTone } from './NoticeBanner';
 
 export type PurchaseResult = keyof typeof purchaseStrings.results;
 

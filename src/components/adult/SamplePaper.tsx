@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { WritingPaper } from './WritingPaper';
 import { expandInk } from '../../domain/ink/expandInk';
 import { getGuideStrokes } from '../../domain/ink/getGuideStrokes';
 import { layOutInkLine } from '../../domain/ink/layOutInkLine';
 import type { WritingSample } from '../../domain/progress/writingSample';
+
+import { WritingPaper } from './WritingPaper';
 
 interface SamplePaperProps {
   readonly sample: WritingSample | undefined;

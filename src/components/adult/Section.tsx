@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../theme';
+
 import { AdultCard } from './AdultCard';
 import { SectionTitle } from './SectionTitle';
 

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../theme';
+
 import { AdultText } from './AdultText';
 
 interface SectionTitleProps {

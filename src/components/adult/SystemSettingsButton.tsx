@@ -1,9 +1,10 @@
 import { ArrowSquareOutIcon } from 'phosphor-react-native/src/icons/ArrowSquareOut';
 import type { ReactElement } from 'react';
 
+import { microphoneStrings } from '../../content/strings/microphoneStrings';
+
 import { AdultButton } from './AdultButton';
 import { NoticeBanner } from './NoticeBanner';
-import { microphoneStrings } from '../../content/strings/microphoneStrings';
 
 interface SystemSettingsButtonProps {
   /** True if system settings did not open on the latest request. */

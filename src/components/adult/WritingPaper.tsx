@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 
-import { getInkBounds } from '../../domain/ink/getInkBounds';
+import { getInkBounds } from '../../domain/ink/geometry/getInkBounds';
 import { RULED_LINES } from '../../domain/ink/glyphTable';
 import type { Stroke } from '../../domain/ink/stroke';
 import { formatInkPath } from '../formatInkPath';

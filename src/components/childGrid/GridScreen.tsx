@@ -5,6 +5,7 @@ import { ChildScreen } from '../ChildScreen';
 import { Entrance } from '../Entrance';
 import type { SceneryName } from '../scenery/sceneries';
 import { useSafeAreaSize } from '../useSafeAreaSize';
+
 import { getGridLayout, GRID_TOP_PADDING, type GridItemShape } from './getGridLayout';
 import { GridMascot } from './GridMascot';
 

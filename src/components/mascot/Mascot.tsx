@@ -5,6 +5,7 @@ import { Ellipse, Rect } from 'react-native-svg';
 
 import { Entrance } from '../Entrance';
 import { LoopAnimation } from '../LoopAnimation';
+
 import { MascotBeak } from './MascotBeak';
 import { MascotBody } from './MascotBody';
 import { MascotCrayon } from './MascotCrayon';

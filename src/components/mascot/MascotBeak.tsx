@@ -2,6 +2,7 @@ import { type ReactElement, useId } from 'react';
 import { Ellipse, Path } from 'react-native-svg';
 
 import { VerticalGradient } from '../VerticalGradient';
+
 import { MascotLayer } from './MascotLayer';
 import { talking } from './mascotMotion';
 

@@ -2,6 +2,7 @@ import { type ReactElement, useId } from 'react';
 import { Defs, Ellipse, Path, RadialGradient, Stop } from 'react-native-svg';
 
 import { VerticalGradient } from '../VerticalGradient';
+
 import { MascotLayer } from './MascotLayer';
 
 /** The crest, the body, the belly, the eye patches and the cheeks. */

@@ -4,6 +4,7 @@ import Animated from 'react-native-reanimated';
 import Svg from 'react-native-svg';
 
 import { LoopAnimation } from '../LoopAnimation';
+
 import { usePoseTransition } from './usePoseTransition';
 
 interface MascotLayerProps {

@@ -2,6 +2,7 @@ import { type ReactElement, useId } from 'react';
 import { Path } from 'react-native-svg';
 
 import { VerticalGradient } from '../VerticalGradient';
+
 import { MascotLayer } from './MascotLayer';
 import { waving } from './mascotMotion';
 

@@ -7,6 +7,7 @@ import { Entrance } from '../Entrance';
 import { Mascot } from '../mascot/Mascot';
 import { spacing } from '../theme';
 import { useSafeAreaSize } from '../useSafeAreaSize';
+
 import { DownloadRing } from './DownloadRing';
 
 interface DownloadProgressProps {

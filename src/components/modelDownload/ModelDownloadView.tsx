@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { childStrings } from '../../content/strings/childStrings';
 import type { ModelStatus } from '../../domain/handwritingModel/modelStatus';
 import { ChildNotice } from '../ChildNotice';
+
 import { DownloadProgress } from './DownloadProgress';
 
 interface ModelDownloadViewProps {

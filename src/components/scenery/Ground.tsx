@@ -3,6 +3,7 @@ import { useWindowDimensions } from 'react-native';
 import Svg, { Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
 import { Decoration } from '../Decoration';
+
 import { getSceneryScale } from './getSceneryScale';
 import { meadowFlowers } from './meadowFlowers';
 import type { SceneryDefinition } from './sceneryDefinition';

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { G } from 'react-native-svg';
 
 import { useSafeAreaSize } from '../useSafeAreaSize';
+
 import type { SceneryItem } from './sceneryDefinition';
 
 interface SceneryItemsProps {

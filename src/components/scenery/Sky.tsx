@@ -4,6 +4,7 @@ import Svg, { G, Rect } from 'react-native-svg';
 
 import { Decoration } from '../Decoration';
 import { VerticalGradient } from '../VerticalGradient';
+
 import { getSceneryScale } from './getSceneryScale';
 import type { SceneryDefinition } from './sceneryDefinition';
 import { SceneryItems } from './SceneryItems';

@@ -19,7 +19,7 @@ export const microphoneStrings = {
     unsupported: {
       title: 'Not available on this device',
       message:
-        'It cannot recognize English offline, so speaking is skipped and no stars are lost. A system update may help.',
+        'It cannot recognize English offline, so speaking is skipped and no stars are lost. A system update may help. An iPhone or iPad also needs Siri or Dictation turned on.',
     },
   },
   setUp: 'Set up microphone',

@@ -1,5 +1,6 @@
-import { formatCount } from './formatCount';
 import type { Level } from '../../domain/levels/level';
+
+import { formatCount } from './formatCount';
 
 /** Text of the screens that report on one collection or one level. */
 export const reportStrings = {

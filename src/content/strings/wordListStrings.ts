@@ -1,10 +1,11 @@
-import { formatCount } from './formatCount';
 import type { ListFormMessages } from '../../domain/wordLists/createListFormSchema';
 import {
   MAX_HINT_LENGTH,
   MAX_PASTE_LENGTH,
   MAX_WORD_COUNT,
 } from '../../domain/wordLists/wordListLimits';
+
+import { formatCount } from './formatCount';
 
 const wordCountLimit = `A list holds up to ${MAX_WORD_COUNT} words.`;
 

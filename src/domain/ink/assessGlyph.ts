@@ -1,11 +1,8 @@
-import { coversRequiredStrokes } from './coversRequiredStrokes';
-import { extractSkeleton } from './extractSkeleton';
-import { followsGuide } from './followsGuide';
-import { isSymmetric } from './glyphTraits';
-import { createGuide } from './guide';
-import { isScribble } from './isScribble';
-import { isUnfinishedTrace } from './isUnfinishedTrace';
-import { transformSegments } from './segment';
+import { coversRequiredStrokes } from './checks/coversRequiredStrokes';
+import { followsGuide } from './checks/followsGuide';
+import { createGuide } from './checks/guide';
+import { isScribble } from './checks/isScribble';
+import { isUnfinishedTrace } from './checks/isUnfinishedTrace';
 import {
   CLEAR_SIMILARITY,
   createShape,
@@ -14,7 +11,10 @@ import {
   resemblesCompleteForm,
   resemblesPartialForm,
   type Shape,
-} from './shape';
+} from './checks/shape';
+import { extractSkeleton } from './features/extractSkeleton';
+import { transformSegments } from './geometry/segment';
+import { isSymmetric } from './glyphTraits';
 import type { Stroke } from './stroke';
 
 export type GlyphAssessment =

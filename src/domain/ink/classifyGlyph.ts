@@ -1,8 +1,8 @@
-import { extractFeatures } from './extractFeatures';
-import { extractSkeleton } from './extractSkeleton';
-import { getGlyphModel } from './glyphModel';
+import { extractFeatures } from './features/extractFeatures';
+import { extractSkeleton } from './features/extractSkeleton';
+import { getGlyphModel } from './features/glyphModel';
+import { getBestSimilarity } from './features/template';
 import type { Stroke } from './stroke';
-import { getBestSimilarity } from './template';
 
 interface GlyphCandidate {
   readonly character: string;

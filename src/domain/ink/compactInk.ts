@@ -1,8 +1,9 @@
 import simplify from 'simplify-js';
 
-import { removeRetraces } from './removeRetraces';
-import type { Point, Stroke } from './stroke';
 import type { CompactInk } from '../progress/writingSample';
+
+import { removeRetraces } from './geometry/removeRetraces';
+import type { Point, Stroke } from './stroke';
 
 const MAX_JSON_BYTES = 3900;
 const MIN_POINT_BYTES = '[0,0,0],'.length;

@@ -1,6 +1,6 @@
+import { resampleStroke } from './geometry/resampleStroke';
 import { getCharacterEntry } from './getCharacterEntry';
 import polylinesByCharacter from './guidePolylines.generated.json';
-import { resampleStroke } from './resampleStroke';
 import type { Stroke } from './stroke';
 
 /** In glyph units. */

@@ -1,11 +1,11 @@
-import { alignToGuide } from './alignToGuide';
-import { findCoveringSegment } from './coverage';
-import { extractSkeleton } from './extractSkeleton';
+import { alignToGuide } from './checks/alignToGuide';
+import { createGuide, type Guide } from './checks/guide';
+import { extractSkeleton } from './features/extractSkeleton';
+import { findCoveringSegment } from './geometry/coverage';
+import { hasPointWithin } from './geometry/hasPointWithin';
+import { getDistanceAcross, isBesideSegment, type Segment } from './geometry/segment';
 import { getGuideStrokes, GUIDE_POINT_SPACING } from './getGuideStrokes';
 import { isDotStroke } from './glyphTraits';
-import { createGuide, type Guide } from './guide';
-import { hasPointWithin } from './hasPointWithin';
-import { getDistanceAcross, isBesideSegment, type Segment } from './segment';
 import type { Point, Stroke } from './stroke';
 import { createStrokeStart, type StrokeStart } from './strokeStart';
 

@@ -1,4 +1,4 @@
-import { getInkBounds } from './getInkBounds';
+import { getInkBounds } from './geometry/getInkBounds';
 import type { Stroke } from './stroke';
 
 /** Horizontal distances between the bounding boxes of adjacent glyphs, in glyph units. */

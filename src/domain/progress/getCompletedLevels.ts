@@ -1,5 +1,6 @@
-import type { Progress } from './progress';
 import type { Level } from '../levels/level';
+
+import type { Progress } from './progress';
 
 export interface CompletedLevel {
   readonly level: Level;

@@ -1,8 +1,9 @@
+import { isLevelPlayable } from '../levels/isLevelPlayable';
+import type { Level } from '../levels/level';
+
 import { getCompletedLevels } from './getCompletedLevels';
 import { needsPractice } from './needsPractice';
 import type { Progress } from './progress';
-import { isLevelPlayable } from '../levels/isLevelPlayable';
-import type { Level } from '../levels/level';
 
 interface SelectionInput {
   /** All levels, in teaching order. */

@@ -1,8 +1,9 @@
+import type { Level } from '../levels/level';
+
 import { fillers, keywordConnectors, trailingFillers } from './fillers';
 import { isSpellingMatch } from './isSpellingMatch';
 import { listPlurals } from './listPlurals';
 import { normalizeTranscript } from './normalizeTranscript';
-import type { Level } from '../levels/level';
 
 type PhrasePredicate = (normalizedPhrase: string) => boolean;
 

@@ -1,5 +1,5 @@
+import { resampleStroke } from '../ink/geometry/resampleStroke';
 import { getGuideStrokes } from '../ink/getGuideStrokes';
-import { resampleStroke } from '../ink/resampleStroke';
 import type { Point } from '../ink/stroke';
 
 /** In glyph units. The hand moves faster between strokes than along them. */

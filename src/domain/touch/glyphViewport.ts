@@ -1,5 +1,5 @@
+import { getInkBounds } from '../ink/geometry/getInkBounds';
 import { getGuideStrokes } from '../ink/getGuideStrokes';
-import { getInkBounds } from '../ink/getInkBounds';
 import { getGlyph, RULED_LINES } from '../ink/glyphTable';
 import type { Point, Stroke } from '../ink/stroke';
 

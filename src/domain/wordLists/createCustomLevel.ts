@@ -1,5 +1,6 @@
-import type { CustomWord } from './customList';
 import type { Level } from '../levels/level';
+
+import type { CustomWord } from './customList';
 
 /** A custom word is the parent's own content, so its level is always free. */
 export function createCustomLevel(word: CustomWord): Level {

@@ -1,9 +1,10 @@
-import type { Drawing } from './drawing';
-import { drawLevelPicture } from './drawLevelPicture';
-import { drawTracingLines } from './drawTracingLines';
 import type { Level } from '../levels/level';
 import type { LetterCase } from '../settings/settings';
 import { applyLetterCase } from '../writing/getWritingTarget';
+
+import type { Drawing } from './drawing';
+import { drawLevelPicture } from './drawLevelPicture';
+import { drawTracingLines } from './drawTracingLines';
 
 export interface WorksheetRow {
   readonly picture: Drawing;

@@ -1,7 +1,8 @@
-import type { Drawing, DrawingPath, ImageFrame } from './drawing';
-import { worksheetPalette } from './worksheetPalette';
 import { getGlyph, RULED_LINES } from '../ink/glyphTable';
 import type { Level } from '../levels/level';
+
+import type { Drawing, DrawingPath, ImageFrame } from './drawing';
+import { worksheetPalette } from './worksheetPalette';
 
 const SIDE = 100;
 const MAX_COLUMN_COUNT = 5;

@@ -1,8 +1,9 @@
-import type { Drawing, DrawingPath } from './drawing';
-import { worksheetPalette } from './worksheetPalette';
 import { getGuideStrokes } from '../ink/getGuideStrokes';
 import { getGlyph, RULED_LINES } from '../ink/glyphTable';
 import { createStrokeStart } from '../ink/strokeStart';
+
+import type { Drawing, DrawingPath } from './drawing';
+import { worksheetPalette } from './worksheetPalette';
 
 // Lengths are in glyph units. At `MIN_LINE_WIDTH` a printed capital is about 15 mm tall.
 const MIN_LINE_WIDTH = 980;

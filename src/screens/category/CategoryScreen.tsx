@@ -1,7 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 
-import { LevelBubble } from './LevelBubble';
 import type { GridItemShape } from '../../components/childGrid/getGridLayout';
 import { GridHeader } from '../../components/childGrid/GridHeader';
 import { GridScreen } from '../../components/childGrid/GridScreen';
@@ -9,6 +8,8 @@ import { getCollectionTheme } from '../../components/getCollectionTheme';
 import type { LevelCollection } from '../../domain/levels/levelCollection';
 import type { CollectionStore } from '../../stores/CollectionStore';
 import { useStores } from '../../stores/useStores';
+
+import { LevelBubble } from './LevelBubble';
 
 const MAX_SHORT_WORD_LENGTH = 4;
 

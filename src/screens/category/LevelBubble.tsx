@@ -2,7 +2,6 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { LevelPreview } from './LevelPreview';
 import { GridItem } from '../../components/childGrid/GridItem';
 import { getCollectionTheme } from '../../components/getCollectionTheme';
 import { LockBadge } from '../../components/LockBadge';
@@ -11,6 +10,8 @@ import { colors, radii, shadows, spacing } from '../../components/theme';
 import { getTileLabel } from '../../content/strings/childStrings';
 import type { Level } from '../../domain/levels/level';
 import { useStores } from '../../stores/useStores';
+
+import { LevelPreview } from './LevelPreview';
 
 interface LevelBubbleProps {
   readonly level: Level;

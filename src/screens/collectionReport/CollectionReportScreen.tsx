@@ -1,15 +1,16 @@
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 
-import { CELL_GAP, getSampleGridLayout } from './getSampleGridLayout';
-import { ReportHeader } from './ReportHeader';
-import { SampleCell } from './SampleCell';
 import { AdultScreen } from '../../components/adult/AdultScreen';
 import { columnStyle } from '../../components/adult/columnStyle';
 import { spacing } from '../../components/theme';
 import { useSafeAreaSize } from '../../components/useSafeAreaSize';
 import type { CollectionStore } from '../../stores/CollectionStore';
 import { useStores } from '../../stores/useStores';
+
+import { CELL_GAP, getSampleGridLayout } from './getSampleGridLayout';
+import { ReportHeader } from './ReportHeader';
+import { SampleCell } from './SampleCell';
 
 const INITIAL_ROW_COUNT = 6;
 /** In screen heights. Each mounted cell reads a writing sample from storage. */

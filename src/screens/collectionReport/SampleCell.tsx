@@ -3,7 +3,6 @@ import { LockKeyIcon } from 'phosphor-react-native/src/icons/LockKey';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CELL_GAP } from './getSampleGridLayout';
 import { AdultText } from '../../components/adult/AdultText';
 import { PressableCard } from '../../components/adult/PressableCard';
 import { SamplePaper } from '../../components/adult/SamplePaper';
@@ -13,6 +12,8 @@ import { reportStrings } from '../../content/strings/reportStrings';
 import type { Level } from '../../domain/levels/level';
 import type { CollectionStore } from '../../stores/CollectionStore';
 import { useStores } from '../../stores/useStores';
+
+import { CELL_GAP } from './getSampleGridLayout';
 
 interface SampleCellProps {
   readonly level: Level;

@@ -2,7 +2,6 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Keypad } from './Keypad';
 import { AdultScreen } from '../../components/adult/AdultScreen';
 import { AdultScrollView } from '../../components/adult/AdultScrollView';
 import { AdultText } from '../../components/adult/AdultText';
@@ -13,6 +12,8 @@ import { useSafeAreaSize } from '../../components/useSafeAreaSize';
 import { gateStrings } from '../../content/strings/gateStrings';
 import type { GateStore } from '../../stores/navigation/GateStore';
 import { useStores } from '../../stores/useStores';
+
+import { Keypad } from './Keypad';
 
 /** Below this height in dp, the padlock is left out and the keys are shorter. */
 const MIN_FULL_LAYOUT_HEIGHT = 730;

@@ -1,12 +1,13 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 
-import { HomeTile } from './HomeTile';
 import { CollectionIcon } from '../../components/CollectionIcon';
 import { getCollectionTheme } from '../../components/getCollectionTheme';
 import { LevelPicture } from '../../components/LevelPicture';
 import type { CollectionStore } from '../../stores/CollectionStore';
 import { useStores } from '../../stores/useStores';
+
+import { HomeTile } from './HomeTile';
 
 /** As fractions of the tile's width. */
 const ICON_WIDTH_RATIO = 0.64;

@@ -2,12 +2,13 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { GrownUpsButton } from './GrownUpsButton';
-import { PlayButton } from './PlayButton';
 import { Mascot } from '../../components/mascot/Mascot';
 import { controlSizes, spacing } from '../../components/theme';
 import { useSafeAreaSize } from '../../components/useSafeAreaSize';
 import { useStores } from '../../stores/useStores';
+
+import { GrownUpsButton } from './GrownUpsButton';
+import { PlayButton } from './PlayButton';
 
 /** The side of the top right corner that the grown-ups button needs, with its margins. */
 const CORNER_SIZE = controlSizes.adult + spacing.md;

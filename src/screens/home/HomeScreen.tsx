@@ -2,14 +2,15 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CategoryTile } from './CategoryTile';
-import { getHomeLayout } from './getHomeLayout';
-import { HomeHeader } from './HomeHeader';
-import { MyWordsTile } from './MyWordsTile';
 import { ChildScreen } from '../../components/ChildScreen';
 import { Entrance } from '../../components/Entrance';
 import { useSafeAreaSize } from '../../components/useSafeAreaSize';
 import { useStores } from '../../stores/useStores';
+
+import { CategoryTile } from './CategoryTile';
+import { getHomeLayout } from './getHomeLayout';
+import { HomeHeader } from './HomeHeader';
+import { MyWordsTile } from './MyWordsTile';
 
 /** The part of the header that is below the horizon, where the mascot stands. */
 const HEADER_GROUND_RATIO = 0.36;

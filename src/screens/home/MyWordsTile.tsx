@@ -1,11 +1,12 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 
-import { HomeTile } from './HomeTile';
 import { customListTheme } from '../../components/getCollectionTheme';
 import { Picture } from '../../components/Picture';
 import { childStrings } from '../../content/strings/childStrings';
 import { useStores } from '../../stores/useStores';
+
+import { HomeTile } from './HomeTile';
 
 interface MyWordsTileProps {
   readonly width: number;

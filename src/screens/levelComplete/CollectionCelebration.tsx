@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Ribbon } from './Ribbon';
-import { Sunburst } from './Sunburst';
 import { CollectionIcon } from '../../components/CollectionIcon';
 import { Entrance } from '../../components/Entrance';
 import { LoopAnimation } from '../../components/LoopAnimation';
@@ -12,6 +10,9 @@ import { Picture } from '../../components/Picture';
 import { accents, colors, radii } from '../../components/theme';
 import { childStrings } from '../../content/strings/childStrings';
 import type { LevelCollection } from '../../domain/levels/levelCollection';
+
+import { Ribbon } from './Ribbon';
+import { Sunburst } from './Sunburst';
 
 /** In dp at a `scale` of 1. */
 const MASCOT_SIZE = 164;

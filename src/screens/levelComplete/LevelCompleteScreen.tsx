@@ -4,10 +4,6 @@ import { HouseIcon } from 'phosphor-react-native/src/icons/House';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CollectionCelebration } from './CollectionCelebration';
-import { Confetti } from './Confetti';
-import { StarArc } from './StarArc';
-import { WritingCard } from './WritingCard';
 import { ChildButton } from '../../components/ChildButton';
 import { ChildScreen } from '../../components/ChildScreen';
 import { Entrance } from '../../components/Entrance';
@@ -17,6 +13,11 @@ import { useSafeAreaSize } from '../../components/useSafeAreaSize';
 import { childStrings } from '../../content/strings/childStrings';
 import type { LevelCompleteStore } from '../../stores/levelPlay/LevelCompleteStore';
 import { useStores } from '../../stores/useStores';
+
+import { CollectionCelebration } from './CollectionCelebration';
+import { Confetti } from './Confetti';
+import { StarArc } from './StarArc';
+import { WritingCard } from './WritingCard';
 
 /** In dp at a scale of 1. In landscape the mascot stands beside the card. */
 const portraitStage = { width: 380, height: 750, groundHeight: 225 };

@@ -6,7 +6,7 @@ import { GlyphText } from '../../components/GlyphText';
 import { InkDrawing } from '../../components/InkDrawing';
 import { LevelPicture } from '../../components/LevelPicture';
 import { getWritingLabel } from '../../content/strings/childStrings';
-import { getInkBounds } from '../../domain/ink/getInkBounds';
+import { getInkBounds } from '../../domain/ink/geometry/getInkBounds';
 import type { Stroke } from '../../domain/ink/stroke';
 import type { Level } from '../../domain/levels/level';
 

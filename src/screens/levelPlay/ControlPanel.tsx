@@ -2,11 +2,12 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { PlayLayout } from './usePlayLayout';
 import { Mascot } from '../../components/mascot/Mascot';
 import type { MascotPose } from '../../components/mascot/mascotPoses';
 import { spacing } from '../../components/theme';
 import { useStores } from '../../stores/useStores';
+
+import type { PlayLayout } from './usePlayLayout';
 
 /** The mascot's drawing has an empty margin, which may extend this far beyond the panel, in dp. */
 const MASCOT_OVERHANG = 16;

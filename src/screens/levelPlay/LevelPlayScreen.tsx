@@ -1,6 +1,9 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 
+import { ChildScreen } from '../../components/ChildScreen';
+import { getCollectionTheme } from '../../components/getCollectionTheme';
+
 import { LevelCard } from './card/LevelCard';
 import type { LevelPlayProps } from './levelPlayProps';
 import { ListenControls } from './ListenControls';
@@ -9,8 +12,6 @@ import { SpeakControls } from './speak/SpeakControls';
 import { StageFrame } from './StageFrame';
 import { usePlayLayout } from './usePlayLayout';
 import { WriteStage } from './write/WriteStage';
-import { ChildScreen } from '../../components/ChildScreen';
-import { getCollectionTheme } from '../../components/getCollectionTheme';
 
 export const LevelPlayScreen = observer(function LevelPlayScreen({
   levelPlay,

@@ -3,15 +3,16 @@ import { ArrowRightIcon } from 'phosphor-react-native/src/icons/ArrowRight';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { ControlPanel } from './ControlPanel';
-import type { LevelPlayProps } from './levelPlayProps';
-import { ReplayButton } from './ReplayButton';
-import { usePlayLayout } from './usePlayLayout';
 import { ChildButton } from '../../components/ChildButton';
 import { Entrance } from '../../components/Entrance';
 import { accents } from '../../components/theme';
 import { levelPlayStrings } from '../../content/strings/levelPlayStrings';
 import { useStores } from '../../stores/useStores';
+
+import { ControlPanel } from './ControlPanel';
+import type { LevelPlayProps } from './levelPlayProps';
+import { ReplayButton } from './ReplayButton';
+import { usePlayLayout } from './usePlayLayout';
 
 export const ListenControls = observer(function ListenControls({
   levelPlay,

@@ -1,10 +1,11 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 
-import { StageHeader } from './StageHeader';
 import { ModelDownloadView } from '../../components/modelDownload/ModelDownloadView';
 import { spokenStrings } from '../../content/strings/spokenStrings';
 import { useStores } from '../../stores/useStores';
+
+import { StageHeader } from './StageHeader';
 
 export const ModelMissingView = observer(function ModelMissingView(): ReactElement {
   const { handwritingModel, idlePrompt, voice } = useStores();

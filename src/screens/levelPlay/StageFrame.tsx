@@ -2,10 +2,11 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { StageHeader } from './StageHeader';
-import { usePlayLayout } from './usePlayLayout';
 import type { Stage } from '../../stores/levelPlay/LevelPlayStore';
 import { useStores } from '../../stores/useStores';
+
+import { StageHeader } from './StageHeader';
+import { usePlayLayout } from './usePlayLayout';
 
 interface StageFrameProps {
   readonly stage: Stage;

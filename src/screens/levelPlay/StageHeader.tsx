@@ -2,12 +2,13 @@ import { ArrowLeftIcon } from 'phosphor-react-native/src/icons/ArrowLeft';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { StageIndicator } from './StageIndicator';
-import { INDICATOR_WIDTH_RATIO, usePlayLayout } from './usePlayLayout';
 import { ChildButton } from '../../components/ChildButton';
 import { childStrings } from '../../content/strings/childStrings';
 import type { Stage } from '../../stores/levelPlay/LevelPlayStore';
 import { useStores } from '../../stores/useStores';
+
+import { StageIndicator } from './StageIndicator';
+import { INDICATOR_WIDTH_RATIO, usePlayLayout } from './usePlayLayout';
 
 interface StageHeaderProps {
   readonly stage: Stage;

@@ -2,9 +2,6 @@ import { observer } from 'mobx-react-lite';
 import { PlayIcon } from 'phosphor-react-native/src/icons/Play';
 import type { ReactElement } from 'react';
 
-import { LastRunSection } from './LastRunSection';
-import { LevelSummary } from './LevelSummary';
-import { SampleComparison } from './SampleComparison';
 import { AdultButton } from '../../components/adult/AdultButton';
 import { AdultScreen } from '../../components/adult/AdultScreen';
 import { AdultScrollView } from '../../components/adult/AdultScrollView';
@@ -13,6 +10,10 @@ import { reportStrings } from '../../content/strings/reportStrings';
 import { isLevelPlayable } from '../../domain/levels/isLevelPlayable';
 import type { Level } from '../../domain/levels/level';
 import { useStores } from '../../stores/useStores';
+
+import { LastRunSection } from './LastRunSection';
+import { LevelSummary } from './LevelSummary';
+import { SampleComparison } from './SampleComparison';
 
 export const LevelReportScreen = observer(function LevelReportScreen({
   level,

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SampleReplay } from './SampleReplay';
 import { SamplePaper } from '../../components/adult/SamplePaper';
 import { Section } from '../../components/adult/Section';
 import { TitledText } from '../../components/adult/TitledText';
@@ -10,6 +9,8 @@ import { spacing } from '../../components/theme';
 import { useSafeAreaSize } from '../../components/useSafeAreaSize';
 import { reportStrings } from '../../content/strings/reportStrings';
 import type { WritingSample } from '../../domain/progress/writingSample';
+
+import { SampleReplay } from './SampleReplay';
 
 /** A longer word is too small to read in half of a phone's width. */
 const MAX_SIDE_BY_SIDE_WORD_LENGTH = 5;

@@ -2,7 +2,6 @@ import { ArrowCounterClockwiseIcon } from 'phosphor-react-native/src/icons/Arrow
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useInkReplay } from './useInkReplay';
 import { IconButton } from '../../components/adult/IconButton';
 import { TitledText } from '../../components/adult/TitledText';
 import { WritingPaper } from '../../components/adult/WritingPaper';
@@ -10,6 +9,8 @@ import { accents, colors } from '../../components/theme';
 import { reportStrings } from '../../content/strings/reportStrings';
 import { expandInk } from '../../domain/ink/expandInk';
 import type { WritingSample } from '../../domain/progress/writingSample';
+
+import { useInkReplay } from './useInkReplay';
 
 interface SampleReplayProps {
   readonly sample: WritingSample;

@@ -1,7 +1,8 @@
 import { useEffect, useState } from 'react';
 
-import { getInkAtTime } from './getInkAtTime';
 import type { Stroke } from '../../domain/ink/stroke';
+
+import { getInkAtTime } from './getInkAtTime';
 
 interface InkReplay {
   /** All of the strokes, except during a replay. */

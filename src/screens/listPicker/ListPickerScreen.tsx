@@ -1,12 +1,13 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 
-import { ListTile } from './ListTile';
 import { GridHeader } from '../../components/childGrid/GridHeader';
 import { GridScreen } from '../../components/childGrid/GridScreen';
 import { customListTheme } from '../../components/getCollectionTheme';
 import { childStrings } from '../../content/strings/childStrings';
 import { useStores } from '../../stores/useStores';
+
+import { ListTile } from './ListTile';
 
 export const ListPickerScreen = observer(function ListPickerScreen(): ReactElement {
   const { catalog, idlePrompt, navigation, voice } = useStores();

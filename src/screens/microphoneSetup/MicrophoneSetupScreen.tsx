@@ -1,7 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import { type ReactElement, useEffect } from 'react';
 
-import { SetupActions } from './SetupActions';
 import { AdultScreen } from '../../components/adult/AdultScreen';
 import { AdultScrollView } from '../../components/adult/AdultScrollView';
 import { CheckList } from '../../components/adult/CheckList';
@@ -9,6 +8,8 @@ import { EmptyState } from '../../components/adult/EmptyState';
 import { NoticeBanner } from '../../components/adult/NoticeBanner';
 import { microphoneStrings } from '../../content/strings/microphoneStrings';
 import { useStores } from '../../stores/useStores';
+
+import { SetupActions } from './SetupActions';
 
 const strings = microphoneStrings.setup;
 

@@ -2,8 +2,6 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PracticeCard } from './PracticeCard';
-import { Shortcuts } from './Shortcuts';
 import { MascotBanner } from '../../components/adult/MascotBanner';
 import { NoticeBanner } from '../../components/adult/NoticeBanner';
 import { SectionTitle } from '../../components/adult/SectionTitle';
@@ -11,6 +9,9 @@ import { spacing } from '../../components/theme';
 import { adultStrings } from '../../content/strings/adultStrings';
 import { parentsCornerStrings } from '../../content/strings/parentsCornerStrings';
 import { useStores } from '../../stores/useStores';
+
+import { PracticeCard } from './PracticeCard';
+import { Shortcuts } from './Shortcuts';
 
 /** Everything above the progress rows. */
 export const Overview = observer(function Overview(): ReactElement {

@@ -2,9 +2,6 @@ import { observer } from 'mobx-react-lite';
 import { type ReactElement, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { CollectionRow } from './CollectionRow';
-import { Overview } from './Overview';
-import { ParentsMenu } from './ParentsMenu';
 import { AdultButton } from '../../components/adult/AdultButton';
 import { AdultCard } from '../../components/adult/AdultCard';
 import { AdultScreen } from '../../components/adult/AdultScreen';
@@ -13,6 +10,10 @@ import { spacing } from '../../components/theme';
 import { parentsCornerStrings } from '../../content/strings/parentsCornerStrings';
 import type { CollectionStore } from '../../stores/CollectionStore';
 import { useStores } from '../../stores/useStores';
+
+import { CollectionRow } from './CollectionRow';
+import { Overview } from './Overview';
+import { ParentsMenu } from './ParentsMenu';
 
 const COLLAPSED_ROW_COUNT = 3;
 

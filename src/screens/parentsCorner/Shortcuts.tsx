@@ -4,11 +4,12 @@ import { ListHeartIcon } from 'phosphor-react-native/src/icons/ListHeart';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ShortcutCard } from './ShortcutCard';
 import { spacing } from '../../components/theme';
 import { parentsCornerStrings } from '../../content/strings/parentsCornerStrings';
 import { settingsStrings } from '../../content/strings/settingsStrings';
 import { useStores } from '../../stores/useStores';
+
+import { ShortcutCard } from './ShortcutCard';
 
 /** The two most used destinations. They come before the reports, which can be many screens long. */
 export const Shortcuts = observer(function Shortcuts(): ReactElement {

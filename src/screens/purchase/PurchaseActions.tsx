@@ -2,7 +2,6 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MainPurchaseButton } from './MainPurchaseButton';
 import { AdultButton } from '../../components/adult/AdultButton';
 import {
   type PurchaseResult,
@@ -13,6 +12,8 @@ import { purchaseStrings } from '../../content/strings/purchaseStrings';
 import type { PurchaseStatus } from '../../stores/purchase/PurchaseStore';
 import type { RestoreStatus } from '../../stores/purchase/RestoreStore';
 import { useStores } from '../../stores/useStores';
+
+import { MainPurchaseButton } from './MainPurchaseButton';
 
 export const PurchaseActions = observer(function PurchaseActions(): ReactElement {
   const { purchase, restore } = useStores();

@@ -2,8 +2,6 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PurchaseActions } from './PurchaseActions';
-import { PurchaseHero } from './PurchaseHero';
 import { AdultScreen } from '../../components/adult/AdultScreen';
 import { AdultScrollView } from '../../components/adult/AdultScrollView';
 import { AdultText } from '../../components/adult/AdultText';
@@ -12,6 +10,9 @@ import { NoticeBanner } from '../../components/adult/NoticeBanner';
 import { colors, spacing } from '../../components/theme';
 import { purchaseStrings } from '../../content/strings/purchaseStrings';
 import { useStores } from '../../stores/useStores';
+
+import { PurchaseActions } from './PurchaseActions';
+import { PurchaseHero } from './PurchaseHero';
 
 export const PurchaseScreen = observer(function PurchaseScreen(): ReactElement {
   const { entitlement, microphone, navigation } = useStores();

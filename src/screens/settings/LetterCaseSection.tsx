@@ -1,13 +1,14 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 
-import { RadioCard } from './RadioCard';
-import { RadioGroup } from './RadioGroup';
 import { GlyphText } from '../../components/GlyphText';
 import { colors } from '../../components/theme';
 import { settingsStrings } from '../../content/strings/settingsStrings';
 import type { LetterCase } from '../../domain/settings/settings';
 import { useStores } from '../../stores/useStores';
+
+import { RadioCard } from './RadioCard';
+import { RadioGroup } from './RadioGroup';
 
 const letterCases: readonly LetterCase[] = ['automatic', 'upper', 'lower'];
 const strings = settingsStrings.letterCase;

@@ -5,7 +5,6 @@ import { MicrophoneSlashIcon } from 'phosphor-react-native/src/icons/MicrophoneS
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SwitchRow } from './SwitchRow';
 import { AdultButton } from '../../components/adult/AdultButton';
 import { IconDisc } from '../../components/adult/IconDisc';
 import { MediaRow } from '../../components/adult/MediaRow';
@@ -16,6 +15,8 @@ import { accents, colors } from '../../components/theme';
 import { microphoneStrings } from '../../content/strings/microphoneStrings';
 import { settingsStrings } from '../../content/strings/settingsStrings';
 import { useStores } from '../../stores/useStores';
+
+import { SwitchRow } from './SwitchRow';
 
 const statusIcons = {
   notAsked: { icon: MicrophoneIcon, accent: accents.violet },

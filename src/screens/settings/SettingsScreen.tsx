@@ -2,17 +2,18 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 
+import { AdultScreen } from '../../components/adult/AdultScreen';
+import { AdultScrollView } from '../../components/adult/AdultScrollView';
+import { NoticeBanner } from '../../components/adult/NoticeBanner';
+import { settingsStrings } from '../../content/strings/settingsStrings';
+import { useStores } from '../../stores/useStores';
+
 import { LetterCaseSection } from './LetterCaseSection';
 import { MicrophoneSection } from './MicrophoneSection';
 import { ResetSection } from './ResetSection';
 import { SpeechRateSection } from './SpeechRateSection';
 import { WritingAidsSection } from './WritingAidsSection';
 import { WritingModeSection } from './WritingModeSection';
-import { AdultScreen } from '../../components/adult/AdultScreen';
-import { AdultScrollView } from '../../components/adult/AdultScrollView';
-import { NoticeBanner } from '../../components/adult/NoticeBanner';
-import { settingsStrings } from '../../content/strings/settingsStrings';
-import { useStores } from '../../stores/useStores';
 
 export const SettingsScreen = observer(function SettingsScreen(): ReactElement {
   const { navigation, voice } = useStores();

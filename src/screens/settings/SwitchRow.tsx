@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { SwitchIndicator } from './SwitchIndicator';
 import { MediaRow } from '../../components/adult/MediaRow';
 import { pressStyles } from '../../components/adult/pressStyles';
 import { colors, radii } from '../../components/theme';
+
+import { SwitchIndicator } from './SwitchIndicator';
 
 const PREVIEW_SIZE = 64;
 

@@ -1,12 +1,13 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 
-import { GuidePreview } from './GuidePreview';
-import { HandednessPreview } from './HandednessPreview';
-import { SwitchRow } from './SwitchRow';
 import { Section } from '../../components/adult/Section';
 import { settingsStrings } from '../../content/strings/settingsStrings';
 import { useStores } from '../../stores/useStores';
+
+import { GuidePreview } from './GuidePreview';
+import { HandednessPreview } from './HandednessPreview';
+import { SwitchRow } from './SwitchRow';
 
 export const WritingAidsSection = observer(function WritingAidsSection(): ReactElement {
   const { settings } = useStores();

@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 import { type Control, useController, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { FieldError } from './FieldError';
-import { FormField } from './FormField';
 import { SectionTitle } from '../../components/adult/SectionTitle';
 import { spacing } from '../../components/theme';
 import { editorStrings } from '../../content/strings/wordListStrings';
 import { countWords, type ListForm } from '../../domain/wordLists/listForm';
+
+import { FieldError } from './FieldError';
+import { FormField } from './FormField';
 
 interface EditorHeaderProps {
   readonly control: Control<ListForm>;

@@ -2,14 +2,15 @@ import { type ReactElement, useState } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { FieldError } from './FieldError';
-import { FormField } from './FormField';
 import { AdultText } from '../../components/adult/AdultText';
 import { pressStyles } from '../../components/adult/pressStyles';
 import { accents, colors, controlSizes, spacing } from '../../components/theme';
 import { editorStrings } from '../../content/strings/wordListStrings';
 import type { ListForm } from '../../domain/wordLists/listForm';
 import { normalizeWord } from '../../domain/wordLists/normalizeWord';
+
+import { FieldError } from './FieldError';
+import { FormField } from './FormField';
 
 interface HintFieldProps {
   readonly control: Control<ListForm>;

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
 
-import { DiscardGuard } from './DiscardGuard';
 import { editorStrings } from '../../content/strings/wordListStrings';
 import { hasUnsavedChanges, type ListForm } from '../../domain/wordLists/listForm';
+
+import { DiscardGuard } from './DiscardGuard';
 
 interface ListDiscardGuardProps {
   readonly control: Control<ListForm>;

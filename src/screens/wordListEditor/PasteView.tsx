@@ -1,8 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DiscardGuard } from './DiscardGuard';
-import { TextField } from './TextField';
 import { AdultButton } from '../../components/adult/AdultButton';
 import { AdultScreen } from '../../components/adult/AdultScreen';
 import { AdultScrollView } from '../../components/adult/AdultScrollView';
@@ -13,6 +11,9 @@ import { accents, radii, spacing } from '../../components/theme';
 import { pasteStrings } from '../../content/strings/wordListStrings';
 import { evaluatePaste, type PasteResult } from '../../domain/wordLists/evaluatePaste';
 import { useStores } from '../../stores/useStores';
+
+import { DiscardGuard } from './DiscardGuard';
+import { TextField } from './TextField';
 
 interface PasteViewProps {
   readonly initialText: string;

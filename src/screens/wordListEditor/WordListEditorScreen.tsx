@@ -3,11 +3,6 @@ import { Keyboard, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ListDiscardGuard } from './ListDiscardGuard';
-import { PasteView } from './PasteView';
-import { SaveFailureNotice } from './SaveFailureNotice';
-import { useListEditor } from './useListEditor';
-import { WordRowList } from './WordRowList';
 import { AdultButton } from '../../components/adult/AdultButton';
 import { AdultScreen } from '../../components/adult/AdultScreen';
 import { colors } from '../../components/theme';
@@ -19,6 +14,12 @@ import {
   toListDraft,
 } from '../../domain/wordLists/listForm';
 import { useStores } from '../../stores/useStores';
+
+import { ListDiscardGuard } from './ListDiscardGuard';
+import { PasteView } from './PasteView';
+import { SaveFailureNotice } from './SaveFailureNotice';
+import { useListEditor } from './useListEditor';
+import { WordRowList } from './WordRowList';
 
 interface WordListEditorScreenProps {
   /** Null creates a list. */

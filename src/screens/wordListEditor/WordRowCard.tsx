@@ -4,12 +4,6 @@ import { memo, type ReactElement } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import type { RowActions } from './createRowActions';
-import { DragHandle } from './DragHandle';
-import { FieldError } from './FieldError';
-import { FormField } from './FormField';
-import { HintField } from './HintField';
-import { useWordField } from './useWordField';
 import { AdultButton } from '../../components/adult/AdultButton';
 import { AdultCard } from '../../components/adult/AdultCard';
 import { IconButton } from '../../components/adult/IconButton';
@@ -19,6 +13,13 @@ import { getSpokenWord } from '../../domain/levels/getSpokenWord';
 import { type ListForm, toWordDraft } from '../../domain/wordLists/listForm';
 import { suggestSpelling } from '../../domain/wordLists/suggestSpelling';
 import { useStores } from '../../stores/useStores';
+
+import type { RowActions } from './createRowActions';
+import { DragHandle } from './DragHandle';
+import { FieldError } from './FieldError';
+import { FormField } from './FormField';
+import { HintField } from './HintField';
+import { useWordField } from './useWordField';
 
 interface WordRowCardProps {
   readonly form: UseFormReturn<ListForm>;

@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 
+import { columnStyle } from '../../components/adult/columnStyle';
+
 import { EditorFooter } from './EditorFooter';
 import { EditorHeader } from './EditorHeader';
 import { FocusRequestContext } from './focusRequest';
 import type { ListEditor } from './useListEditor';
 import { WordRowCard } from './WordRowCard';
-import { columnStyle } from '../../components/adult/columnStyle';
 
 /** In dp. With none, the drag gesture takes every touch and the list cannot scroll. */
 const DRAG_ACTIVATION_DISTANCE = 5;

@@ -1,8 +1,6 @@
 import type { UseFieldArrayReturn, UseFormReturn } from 'react-hook-form';
 import { AccessibilityInfo, Keyboard } from 'react-native';
 
-import type { TextFieldName } from './focusRequest';
-import type { RowScroller } from './RowScroller';
 import { editorStrings } from '../../content/strings/wordListStrings';
 import { evaluatePaste } from '../../domain/wordLists/evaluatePaste';
 import {
@@ -12,6 +10,9 @@ import {
   type ListForm,
 } from '../../domain/wordLists/listForm';
 import { MAX_WORD_COUNT } from '../../domain/wordLists/wordListLimits';
+
+import type { TextFieldName } from './focusRequest';
+import type { RowScroller } from './RowScroller';
 
 /** The changes to which rows exist and in what order. */
 export interface RowActions {

@@ -8,12 +8,13 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 
-import { createRowActions, type RowActions } from './createRowActions';
-import type { FocusRequest, TextFieldName } from './focusRequest';
-import { RowScroller } from './RowScroller';
 import { listFormMessages } from '../../content/strings/wordListStrings';
 import { createListFormSchema } from '../../domain/wordLists/createListFormSchema';
 import type { ListForm } from '../../domain/wordLists/listForm';
+
+import { createRowActions, type RowActions } from './createRowActions';
+import type { FocusRequest, TextFieldName } from './focusRequest';
+import { RowScroller } from './RowScroller';
 
 export interface ListEditor {
   readonly form: UseFormReturn<ListForm>;

@@ -1,9 +1,10 @@
 import { useController, type UseFormReturn } from 'react-hook-form';
 
-import type { RowActions } from './createRowActions';
 import { classifyTextChange } from '../../domain/wordLists/classifyTextChange';
 import type { ListForm } from '../../domain/wordLists/listForm';
 import { getComparisonKey, normalizeWord } from '../../domain/wordLists/normalizeWord';
+
+import type { RowActions } from './createRowActions';
 
 interface WordField {
   readonly text: string;

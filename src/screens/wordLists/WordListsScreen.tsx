@@ -3,7 +3,6 @@ import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { type ReactElement, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
-import { WordListCard } from './WordListCard';
 import { AdultButton } from '../../components/adult/AdultButton';
 import { AdultScreen } from '../../components/adult/AdultScreen';
 import { AdultScrollView } from '../../components/adult/AdultScrollView';
@@ -15,6 +14,8 @@ import { spacing } from '../../components/theme';
 import { wordListsStrings } from '../../content/strings/wordListStrings';
 import type { LevelCollection } from '../../domain/levels/levelCollection';
 import { useStores } from '../../stores/useStores';
+
+import { WordListCard } from './WordListCard';
 
 export const WordListsScreen = observer(function WordListsScreen(): ReactElement {
   const { catalog, navigation, wordLists } = useStores();

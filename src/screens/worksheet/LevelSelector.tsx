@@ -1,12 +1,13 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { LevelCheckbox } from './LevelCheckbox';
 import { AdultButton } from '../../components/adult/AdultButton';
 import { AdultText } from '../../components/adult/AdultText';
 import { spacing } from '../../components/theme';
 import { worksheetStrings } from '../../content/strings/worksheetStrings';
 import type { Level } from '../../domain/levels/level';
+
+import { LevelCheckbox } from './LevelCheckbox';
 
 // In dp. A cell is wide enough for the longest word at the system font scale.
 const MIN_CELL_WIDTH = 80;

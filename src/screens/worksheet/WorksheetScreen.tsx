@@ -1,9 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import { type ReactElement, useEffect, useState } from 'react';
 
-import { LevelSelector } from './LevelSelector';
-import { PrintFooter } from './PrintFooter';
-import { RowPreview } from './RowPreview';
 import { AdultScreen } from '../../components/adult/AdultScreen';
 import { AdultScrollView } from '../../components/adult/AdultScrollView';
 import { NoticeBanner } from '../../components/adult/NoticeBanner';
@@ -12,6 +9,10 @@ import { getPicture } from '../../content/pictures';
 import { worksheetStrings } from '../../content/strings/worksheetStrings';
 import type { CollectionStore } from '../../stores/CollectionStore';
 import { useStores } from '../../stores/useStores';
+
+import { LevelSelector } from './LevelSelector';
+import { PrintFooter } from './PrintFooter';
+import { RowPreview } from './RowPreview';
 
 interface WorksheetScreenProps {
   readonly collection: CollectionStore;

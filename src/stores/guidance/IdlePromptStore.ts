@@ -4,6 +4,7 @@ import { RestartableTimer } from '../async/RestartableTimer';
 import { makeStoreObservable } from '../makeStoreObservable';
 import type { NavigationStore } from '../navigation/NavigationStore';
 import type { VoiceStore } from '../VoiceStore';
+
 import type { InstructionStore } from './InstructionStore';
 
 const IDLE_DELAY_MS = 8000;

@@ -2,8 +2,9 @@ import { reaction } from 'mobx';
 
 import { RestartableTimer } from '../async/RestartableTimer';
 import { makeStoreObservable } from '../makeStoreObservable';
-import type { InstructionStore } from './InstructionStore';
 import type { NavigationStore } from '../navigation/NavigationStore';
+
+import type { InstructionStore } from './InstructionStore';
 
 export const INPUT_GUARD_MS = 500;
 

@@ -1,4 +1,3 @@
-import type { LevelContext } from './levelContext';
 import { getNextStrokeStart } from '../../domain/ink/getNextStrokeStart';
 import type { Stroke } from '../../domain/ink/stroke';
 import type { StrokeStart } from '../../domain/ink/strokeStart';
@@ -11,6 +10,8 @@ import {
 import { getWriteHint, type WriteHint } from '../../domain/writing/writeHelp';
 import { RestartableTimer } from '../async/RestartableTimer';
 import { makeStoreObservable } from '../makeStoreObservable';
+
+import type { LevelContext } from './levelContext';
 
 const SLIDE_DELAY_MS = 600;
 

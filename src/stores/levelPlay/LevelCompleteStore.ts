@@ -5,6 +5,7 @@ import type { LevelCollection } from '../../domain/levels/levelCollection';
 import type { ChimeName } from '../../services/EffectPlayer';
 import { RestartableTimer } from '../async/RestartableTimer';
 import { makeStoreObservable } from '../makeStoreObservable';
+
 import type { LevelContext } from './levelContext';
 
 const STAR_INTERVAL_MS = 450;

@@ -4,6 +4,7 @@ import type { Level } from '../../domain/levels/level';
 import type { LevelCollection } from '../../domain/levels/levelCollection';
 import type { LevelRun } from '../../domain/progress/progress';
 import { makeStoreObservable } from '../makeStoreObservable';
+
 import type { LevelContext } from './levelContext';
 import { ListenStageStore } from './ListenStageStore';
 import { SpeakStageStore } from './SpeakStageStore';

@@ -3,6 +3,7 @@ import { runInAction } from 'mobx';
 import { getLevelIntroduction, spokenStrings } from '../../content/strings/spokenStrings';
 import { CancellationScope } from '../async/CancellationScope';
 import { makeStoreObservable } from '../makeStoreObservable';
+
 import type { LevelContext } from './levelContext';
 
 export class ListenStageStore {

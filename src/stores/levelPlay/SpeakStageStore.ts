@@ -3,6 +3,7 @@ import { getSpokenWord } from '../../domain/levels/getSpokenWord';
 import type { SpeakOutcome } from '../../domain/progress/progress';
 import { CancellationScope } from '../async/CancellationScope';
 import { makeStoreObservable } from '../makeStoreObservable';
+
 import { type AnswerOutcome, captureAnswer } from './captureAnswer';
 import type { LevelContext } from './levelContext';
 

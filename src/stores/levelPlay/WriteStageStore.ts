@@ -19,6 +19,7 @@ import type { InkCandidate } from '../../services/InkRecognizer';
 import { CancellationScope } from '../async/CancellationScope';
 import { resolveOrFallback } from '../async/resolveOrFallback';
 import { makeStoreObservable } from '../makeStoreObservable';
+
 import { CanvasStore } from './CanvasStore';
 import type { LevelContext } from './levelContext';
 

@@ -1,4 +1,3 @@
-import type { LevelContext } from './levelContext';
 import { getSpokenWord } from '../../domain/levels/getSpokenWord';
 import { isSpeechMatch } from '../../domain/speech/isSpeechMatch';
 import {
@@ -8,6 +7,8 @@ import {
 } from '../../services/SpeechListener';
 import { resolveOrFallback } from '../async/resolveOrFallback';
 import { RestartableTimer } from '../async/RestartableTimer';
+
+import type { LevelContext } from './levelContext';
 
 /** How long an interim letter or number must stand, because "six" precedes "sixteen". */
 const INTERIM_STABILITY_MS = 700;

@@ -2,6 +2,7 @@ import { runInAction } from 'mobx';
 
 import type { LinkOpener } from '../../services/LinkOpener';
 import { makeStoreObservable } from '../makeStoreObservable';
+
 import type { NavigationStore } from './NavigationStore';
 
 type LinkName = 'privacyPolicy' | 'systemSettings';

@@ -1,5 +1,6 @@
 import { createGateQuestion } from '../../domain/gate/createGateQuestion';
 import { makeStoreObservable } from '../makeStoreObservable';
+
 import type { RouteStack } from './RouteStack';
 
 const MAX_ANSWER_LENGTH = 2;

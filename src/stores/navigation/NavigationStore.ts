@@ -1,4 +1,5 @@
 import { makeStoreObservable } from '../makeStoreObservable';
+
 import { GateStore } from './GateStore';
 import { type AdultSubroute, type Audience, type Route, routeAudiences } from './routes';
 import type { RouteStack, StackEntry } from './RouteStack';

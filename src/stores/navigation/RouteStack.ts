@@ -1,6 +1,7 @@
 import { compareShallow } from 'mobx';
 
 import { makeStoreObservable } from '../makeStoreObservable';
+
 import type { Route } from './routes';
 
 export interface StackEntry {

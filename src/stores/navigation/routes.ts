@@ -1,8 +1,9 @@
 import type { Level } from '../../domain/levels/level';
 import type { CollectionStore } from '../CollectionStore';
-import type { GateStore } from './GateStore';
 import type { LevelCompleteStore } from '../levelPlay/LevelCompleteStore';
 import type { LevelPlayStore } from '../levelPlay/LevelPlayStore';
+
+import type { GateStore } from './GateStore';
 
 type ChildRoute =
   | { readonly name: 'Setup' }

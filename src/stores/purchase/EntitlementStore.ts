@@ -5,9 +5,10 @@ import {
 } from '../../domain/purchase/entitlement';
 import type { BillingService, Purchase, PurchaseUpdate } from '../../services/BillingService';
 import { makeStoreObservable } from '../makeStoreObservable';
-import { limitToStoreTimeout } from './storeTimeout';
 import type { RecordStore } from '../storage/RecordStore';
 import { SINGLETON_ID } from '../storage/storageSchema';
+
+import { limitToStoreTimeout } from './storeTimeout';
 
 // A query does not list an Ask to Buy request, and a declined one emits no event. So a transaction
 // that no query finds is closed by age.

@@ -6,6 +6,7 @@ import type {
 } from '../../services/BillingService';
 import { CancellationScope } from '../async/CancellationScope';
 import { makeStoreObservable } from '../makeStoreObservable';
+
 import type { EntitlementStore } from './EntitlementStore';
 import { getBillingErrorCode, limitToStoreTimeout } from './storeTimeout';
 

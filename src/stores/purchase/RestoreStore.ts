@@ -3,6 +3,7 @@ import pTimeout from 'p-timeout';
 
 import type { BillingErrorCode, BillingService, Purchase } from '../../services/BillingService';
 import { makeStoreObservable } from '../makeStoreObservable';
+
 import type { EntitlementStore } from './EntitlementStore';
 import { getBillingErrorCode } from './storeTimeout';
 

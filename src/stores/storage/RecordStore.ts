@@ -2,6 +2,7 @@ import { observable } from 'mobx';
 
 import type { KeyValueStorage } from '../../services/KeyValueStorage';
 import { makeStoreObservable } from '../makeStoreObservable';
+
 import {
   recordSchemas,
   type RecordType,

@@ -4,6 +4,7 @@ import { AudioSession } from '../../../src/adapters/audio/AudioSession';
 import { ExpoSpeechListener } from '../../../src/adapters/audio/ExpoSpeechListener';
 import { CAPTURE_WINDOW_MS } from '../../../src/services/SpeechListener';
 import { describeOnPlatform } from '../describeOnPlatform';
+
 import { recognizerEvents, recognizerMock, resetRecognizerMock } from './recognizerMock';
 
 jest.mock('expo-speech-recognition', () => ({

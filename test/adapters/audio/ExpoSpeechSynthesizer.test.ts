@@ -4,6 +4,7 @@ import { AudioSession } from '../../../src/adapters/audio/AudioSession';
 import { ExpoSpeechListener } from '../../../src/adapters/audio/ExpoSpeechListener';
 import { ExpoSpeechSynthesizer } from '../../../src/adapters/audio/ExpoSpeechSynthesizer';
 import { describeOnPlatform } from '../describeOnPlatform';
+
 import { recognizerEvents, recognizerMock, resetRecognizerMock } from './recognizerMock';
 
 jest.mock('expo-speech-recognition', () => ({

@@ -1,5 +1,13 @@
 import * as fc from 'fast-check';
 
+import { mirrorInk } from '../../../scripts/ink/inkTransforms';
+import { assessGlyph } from '../../../src/domain/ink/assessGlyph';
+import { getInkBounds } from '../../../src/domain/ink/geometry/getInkBounds';
+import { getGuideStrokes } from '../../../src/domain/ink/getGuideStrokes';
+import { glyphCharacters } from '../../../src/domain/ink/glyphTable';
+import { isStrokeRequired, isSymmetric } from '../../../src/domain/ink/glyphTraits';
+import type { Stroke } from '../../../src/domain/ink/stroke';
+
 import {
   arbitraryNumber,
   arbitraryTrace,
@@ -7,13 +15,6 @@ import {
   buildZigzag,
   SEEDED_RUNS,
 } from './inkBuilders';
-import { mirrorInk } from '../../../scripts/ink/inkTransforms';
-import { assessGlyph } from '../../../src/domain/ink/assessGlyph';
-import { getGuideStrokes } from '../../../src/domain/ink/getGuideStrokes';
-import { getInkBounds } from '../../../src/domain/ink/getInkBounds';
-import { glyphCharacters } from '../../../src/domain/ink/glyphTable';
-import { isStrokeRequired, isSymmetric } from '../../../src/domain/ink/glyphTraits';
-import type { Stroke } from '../../../src/domain/ink/stroke';
 
 const CANVAS_BOUNDS = { minX: -50, minY: -20, width: 180, height: 180 };
 const GUIDE_HALF_WIDTH = 10;

@@ -1,4 +1,3 @@
-import { buildStroke, moveInk } from './inkBuilders';
 import {
   fitToGuide,
   lengthenStems,
@@ -10,6 +9,8 @@ import { getGuideStrokes } from '../../../src/domain/ink/getGuideStrokes';
 import { glyphCharacters } from '../../../src/domain/ink/glyphTable';
 import { isStrokeRequired } from '../../../src/domain/ink/glyphTraits';
 import type { Point, Stroke } from '../../../src/domain/ink/stroke';
+
+import { buildStroke, moveInk } from './inkBuilders';
 
 const STEM_OF_I = buildStroke([0, 50], [0, 100]);
 

@@ -1,8 +1,9 @@
-import { buildLine, buildStroke } from './inkBuilders';
 import { compactInk } from '../../../src/domain/ink/compactInk';
 import { expandInk } from '../../../src/domain/ink/expandInk';
-import { hasPointWithin } from '../../../src/domain/ink/hasPointWithin';
-import { resampleStroke } from '../../../src/domain/ink/resampleStroke';
+import { hasPointWithin } from '../../../src/domain/ink/geometry/hasPointWithin';
+import { resampleStroke } from '../../../src/domain/ink/geometry/resampleStroke';
+
+import { buildLine, buildStroke } from './inkBuilders';
 
 const RETRACED_WORD = buildLine('BQgdabegSGmq', 4);
 

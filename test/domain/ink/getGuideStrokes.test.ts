@@ -1,5 +1,5 @@
 import { flattenPath } from '../../../scripts/ink/flattenPath';
-import { getDistance } from '../../../src/domain/ink/getDistance';
+import { getDistance } from '../../../src/domain/ink/geometry/getDistance';
 import { getGuideStrokes } from '../../../src/domain/ink/getGuideStrokes';
 import { getGlyph, glyphCharacters } from '../../../src/domain/ink/glyphTable';
 import guidePolylines from '../../../src/domain/ink/guidePolylines.generated.json';

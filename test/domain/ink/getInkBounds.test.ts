@@ -1,5 +1,6 @@
+import { getInkBounds } from '../../../src/domain/ink/geometry/getInkBounds';
+
 import { buildStroke } from './inkBuilders';
-import { getInkBounds } from '../../../src/domain/ink/getInkBounds';
 
 test('encloses the points of all strokes', () => {
   const strokes = [buildStroke([-5, 10], [0, 40]), buildStroke([20, 30])];

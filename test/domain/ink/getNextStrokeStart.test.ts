@@ -1,10 +1,11 @@
 import * as fc from 'fast-check';
 
-import { arbitraryTrace, buildStroke, moveInk, SEEDED_RUNS } from './inkBuilders';
 import { getGuideStrokes } from '../../../src/domain/ink/getGuideStrokes';
 import { getNextStrokeStart } from '../../../src/domain/ink/getNextStrokeStart';
 import { getStrokeStarts } from '../../../src/domain/ink/getStrokeStarts';
 import { glyphCharacters } from '../../../src/domain/ink/glyphTable';
+
+import { arbitraryTrace, buildStroke, moveInk, SEEDED_RUNS } from './inkBuilders';
 
 describe.each(glyphCharacters)('%s', (character) => {
   test.each([

@@ -1,10 +1,10 @@
 import * as fc from 'fast-check';
 
 import { mapPoints } from '../../../scripts/ink/inkTransforms';
+import type { InkBounds } from '../../../src/domain/ink/geometry/getInkBounds';
+import { resampleStroke } from '../../../src/domain/ink/geometry/resampleStroke';
 import { getGuideStrokes } from '../../../src/domain/ink/getGuideStrokes';
-import type { InkBounds } from '../../../src/domain/ink/getInkBounds';
 import { layOutInkLine } from '../../../src/domain/ink/layOutInkLine';
-import { resampleStroke } from '../../../src/domain/ink/resampleStroke';
 import type { Stroke } from '../../../src/domain/ink/stroke';
 
 export const SEEDED_RUNS = { seed: 1, numRuns: 20 };

@@ -1,5 +1,6 @@
-import { buildStroke } from './inkBuilders';
 import { layOutInkLine } from '../../../src/domain/ink/layOutInkLine';
+
+import { buildStroke } from './inkBuilders';
 
 const SLASH = { character: 'l', strokes: [buildStroke([-10, 100], [20, 5])] };
 

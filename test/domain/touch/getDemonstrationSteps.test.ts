@@ -1,4 +1,4 @@
-import { getDistance } from '../../../src/domain/ink/getDistance';
+import { getDistance } from '../../../src/domain/ink/geometry/getDistance';
 import { glyphCharacters } from '../../../src/domain/ink/glyphTable';
 import { getDemonstrationSteps } from '../../../src/domain/touch/getDemonstrationSteps';
 

@@ -1,10 +1,11 @@
-import { getAdultActions } from './getAdultActions';
-import { getLevelActions } from './getLevelActions';
 import type { GateStore } from '../../../src/stores/navigation/GateStore';
 import type { Route } from '../../../src/stores/navigation/routes';
 import { createAction, selectOption } from '../action';
 import type { Action } from '../action';
 import type { Simulation } from '../Simulation';
+
+import { getAdultActions } from './getAdultActions';
+import { getLevelActions } from './getLevelActions';
 
 /** Returns what the visible screen offers. It ignores the input guard, as a screen reader can. */
 export function getUserActions(simulation: Simulation, optionIndex: number): Action[] {

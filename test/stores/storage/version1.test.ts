@@ -1,7 +1,8 @@
 // The fixture is what a phone holds under schema version 1. Never edit it: migrate the app instead.
-import fixture from './version1.fixture.json';
 import { createStores } from '../../../src/stores/createStores';
 import { createServicesWithRecords } from '../../support/stores/storageSnapshots';
+
+import fixture from './version1.fixture.json';
 
 function openFixture() {
   const records = Object.entries(fixture).map(([key, record]) => [key, JSON.stringify(record)]);

@@ -1,9 +1,10 @@
-import { writeStoredData } from './writeStoredData';
-import type { StoredData } from './writeStoredData';
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import type { FakeServices } from '../../../dev/fakes/createFakeServices';
 import { updateDeviceState } from '../../../dev/fakes/deviceState';
 import type { DeviceState } from '../../../dev/fakes/deviceState';
+
+import type { StoredData } from './writeStoredData';
+import { writeStoredData } from './writeStoredData';
 
 export type DeviceOptions = Partial<DeviceState> & StoredData;
 

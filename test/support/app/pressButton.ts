@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { advanceTime } from './advanceTime';
 import { INPUT_GUARD_MS } from '../../../src/stores/guidance/InputGuardStore';
+
+import { advanceTime } from './advanceTime';
 
 type Control = ReturnType<typeof screen.getByRole>;
 

@@ -1,12 +1,13 @@
 import { render, screen } from '@testing-library/react-native';
 
+import type { FakeServices } from '../../../dev/fakes/createFakeServices';
+import { App } from '../../../src/App';
+
 import { advanceTime } from './advanceTime';
 import { createDevice } from './createDevice';
 import type { DeviceOptions } from './createDevice';
 import { recordBackListeners } from './pressBack';
 import { restartServices } from './restartServices';
-import type { FakeServices } from '../../../dev/fakes/createFakeServices';
-import { App } from '../../../src/App';
 
 /** Launches the app under fake timers on `createDevice(options)`. Returns that device's fakes. */
 export async function renderApp(options?: DeviceOptions): Promise<FakeServices> {

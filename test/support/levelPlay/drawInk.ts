@@ -1,10 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { levelPlayStrings } from '../../../src/content/strings/levelPlayStrings';
+import type { Point } from '../../../src/domain/ink/stroke';
+
 import { CANVAS_LABEL_PATTERN, parseCanvasLabel, projectPoints } from './canvasGeometry';
 import { CanvasTouches } from './CanvasTouches';
 import { createTrace, type Ink } from './sampleInk';
-import { levelPlayStrings } from '../../../src/content/strings/levelPlayStrings';
-import type { Point } from '../../../src/domain/ink/stroke';
 
 export function getCurrentGlyph(): { character: string; glyphIndex: number } {
   return parseCanvasLabel(screen.getByLabelText(CANVAS_LABEL_PATTERN).props['aria-label']);

@@ -1,12 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { drawInk, traceRemainingGlyphs } from './drawInk';
-import { getLevelButtonNames } from './getLevelButtonNames';
-import { createScribble, type Ink } from './sampleInk';
 import type { FakeServices } from '../../../dev/fakes/createFakeServices';
 import { childStrings } from '../../../src/content/strings/childStrings';
 import { levelPlayStrings } from '../../../src/content/strings/levelPlayStrings';
 import { pressButton } from '../app/pressButton';
+
+import { drawInk, traceRemainingGlyphs } from './drawInk';
+import { getLevelButtonNames } from './getLevelButtonNames';
+import { createScribble, type Ink } from './sampleInk';
 
 /** Goes from Home to the Listen stage of a built-in level, or of a word of the only list. */
 export async function openLevel(word: string): Promise<void> {

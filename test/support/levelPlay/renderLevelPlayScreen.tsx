@@ -2,13 +2,14 @@ import { render } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { advanceToWrite } from './playLevel';
 import type { FakeServices } from '../../../dev/fakes/createFakeServices';
 import { LevelPlayScreen } from '../../../src/screens/levelPlay/LevelPlayScreen';
 import { createStores, type Stores } from '../../../src/stores/createStores';
 import { startStores } from '../../../src/stores/startStores';
 import { StoresContext } from '../../../src/stores/useStores';
 import { createDevice, type DeviceOptions } from '../app/createDevice';
+
+import { advanceToWrite } from './playLevel';
 
 interface RenderedScreen {
   readonly services: FakeServices;

@@ -1,9 +1,10 @@
-import { advanceToWrite, openLevel } from './playLevel';
 import type { FakeServices } from '../../../dev/fakes/createFakeServices';
 import { levelPlayStrings } from '../../../src/content/strings/levelPlayStrings';
 import type { DeviceOptions } from '../app/createDevice';
 import { pressButton } from '../app/pressButton';
 import { renderApp } from '../app/renderApp';
+
+import { advanceToWrite, openLevel } from './playLevel';
 
 /** Launches the purchased app and opens the level of `word`. */
 export async function renderListenStage(

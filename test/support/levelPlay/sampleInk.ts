@@ -1,6 +1,6 @@
+import { resampleStroke } from '../../../src/domain/ink/geometry/resampleStroke';
 import { getGuideStrokes } from '../../../src/domain/ink/getGuideStrokes';
 import { getGlyph } from '../../../src/domain/ink/glyphTable';
-import { resampleStroke } from '../../../src/domain/ink/resampleStroke';
 import type { Point } from '../../../src/domain/ink/stroke';
 
 /** Strokes in glyph units. */

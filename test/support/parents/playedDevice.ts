@@ -1,5 +1,6 @@
-import { buildWritingSample } from './buildWritingSample';
 import type { DeviceOptions } from '../app/createDevice';
+
+import { buildWritingSample } from './buildWritingSample';
 
 const writtenWordsByLevelId = {
   ...Object.fromEntries([...'ABCDEFGHI'].map((word) => [`alphabet-${word.toLowerCase()}`, word])),

@@ -1,6 +1,7 @@
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import { getGuideStrokes } from '../../../src/domain/ink/getGuideStrokes';
 import { buildScribbleStrokes, findLevel } from '../domainBuilders';
+
 import { launchStores, waitUntilSilent } from './launchStores';
 
 /** Launches with everything unlocked and opens the level of `word`. */

@@ -2,8 +2,9 @@ import { Path } from 'react-native-svg';
 
 import { palette } from '../palette';
 import type { SceneryDefinition } from '../sceneryDefinition';
-import { dayScenery } from './dayScenery';
 import { Cloud } from '../shapes/Cloud';
+
+import { dayScenery } from './dayScenery';
 
 const eveningStar = (
   <Path d="M0 -8Q1 -1 8 0Q1 1 0 8Q-1 1 -8 0Q-1 -1 0 -8Z" fill={palette.white} fillOpacity={0.7} />

@@ -12,14 +12,15 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { AnimatedStrokePath } from './AnimatedStrokePath';
-import { INK_WIDTH } from './canvasStyle';
-import { ViewportSvg } from './ViewportSvg';
 import { Entrance } from '../../../components/Entrance';
 import { Picture } from '../../../components/Picture';
 import { accents } from '../../../components/theme';
 import { getDemonstrationSteps } from '../../../domain/touch/getDemonstrationSteps';
 import { type GlyphViewport, toCanvasPoint } from '../../../domain/touch/glyphViewport';
+
+import { AnimatedStrokePath } from './AnimatedStrokePath';
+import { INK_WIDTH } from './canvasStyle';
+import { ViewportSvg } from './ViewportSvg';
 
 const STEP_DURATION_MS = 10;
 const SLOW_STEP_DURATION_MS = 16;

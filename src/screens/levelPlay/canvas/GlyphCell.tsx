@@ -2,14 +2,15 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { css } from 'react-native-reanimated';
 
-import { SLIDE_DURATION_MS } from './canvasStyle';
-import { GlyphGuide } from './GlyphGuide';
-import { InkStrokes } from './InkStrokes';
-import { ViewportSvg } from './ViewportSvg';
 import { accents, colors } from '../../../components/theme';
 import type { GlyphViewport } from '../../../domain/touch/glyphViewport';
 import type { GlyphInk } from '../../../domain/writing/glyphInk';
 import type { GuideStyle } from '../../../domain/writing/writeHelp';
+
+import { SLIDE_DURATION_MS } from './canvasStyle';
+import { GlyphGuide } from './GlyphGuide';
+import { InkStrokes } from './InkStrokes';
+import { ViewportSvg } from './ViewportSvg';
 
 const NEIGHBOR_OPACITY = 0.6;
 

@@ -1,15 +1,16 @@
 import { memo, type ReactElement } from 'react';
 
-import { canvasColors, GUIDE_WIDTH } from './canvasStyle';
-import { GlyphPath } from './GlyphPath';
-import { StrokePath } from './StrokePath';
 import { colors } from '../../../components/theme';
-import { getDistance } from '../../../domain/ink/getDistance';
+import { getDistance } from '../../../domain/ink/geometry/getDistance';
+import { resampleStroke } from '../../../domain/ink/geometry/resampleStroke';
 import { getGuideStrokes } from '../../../domain/ink/getGuideStrokes';
-import { resampleStroke } from '../../../domain/ink/resampleStroke';
 import type { Point } from '../../../domain/ink/stroke';
 import { formatSmoothPath } from '../../../domain/touch/formatSmoothPath';
 import type { GuideStyle } from '../../../domain/writing/writeHelp';
+
+import { canvasColors, GUIDE_WIDTH } from './canvasStyle';
+import { GlyphPath } from './GlyphPath';
+import { StrokePath } from './StrokePath';
 
 /** In glyph units. */
 const DOT_SPACING = 8.4;

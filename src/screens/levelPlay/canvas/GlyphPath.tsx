@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import type { PathProps } from 'react-native-svg';
 
-import { StrokePath } from './StrokePath';
 import { getGlyph } from '../../../domain/ink/glyphTable';
+
+import { StrokePath } from './StrokePath';
 
 interface GlyphPathProps extends PathProps {
   readonly character: string;

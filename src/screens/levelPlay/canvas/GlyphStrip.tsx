@@ -1,12 +1,13 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 
+import { getGlyph } from '../../../domain/ink/glyphTable';
+import { getGlyphViewport, type GlyphViewport } from '../../../domain/touch/glyphViewport';
+
 import type { CanvasLayerProps } from './canvasLayerProps';
 import { GlyphCell } from './GlyphCell';
 import { RuledLines } from './RuledLines';
 import { SlidingLayer } from './SlidingLayer';
-import { getGlyph } from '../../../domain/ink/glyphTable';
-import { getGlyphViewport, type GlyphViewport } from '../../../domain/touch/glyphViewport';
 
 /** The least distance between the center lines of two glyphs, in glyph units. */
 const MIN_GLYPH_GAP = 26;

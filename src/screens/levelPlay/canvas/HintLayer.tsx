@@ -3,14 +3,15 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { type CSSAnimationKeyframes } from 'react-native-reanimated';
 
+import { LoopAnimation } from '../../../components/LoopAnimation';
+import { accents } from '../../../components/theme';
+
 import type { CanvasLayerProps } from './canvasLayerProps';
 import { canvasColors, INK_WIDTH } from './canvasStyle';
 import { GlyphPath } from './GlyphPath';
 import { InkStrokes } from './InkStrokes';
 import { MirrorFlip } from './MirrorFlip';
 import { ViewportSvg } from './ViewportSvg';
-import { LoopAnimation } from '../../../components/LoopAnimation';
-import { accents } from '../../../components/theme';
 
 const BLINK_DURATION_MS = 1400;
 const ERASE_DURATION_MS = 700;

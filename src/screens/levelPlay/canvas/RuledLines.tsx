@@ -1,9 +1,10 @@
 import { memo, type ReactElement } from 'react';
 import Svg, { Path, Rect } from 'react-native-svg';
 
-import { canvasColors } from './canvasStyle';
 import { RULED_LINES } from '../../../domain/ink/glyphTable';
 import type { GlyphViewport } from '../../../domain/touch/glyphViewport';
+
+import { canvasColors } from './canvasStyle';
 
 /** In dp. */
 const LINE_WIDTH = 2;

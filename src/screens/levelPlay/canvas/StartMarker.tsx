@@ -3,12 +3,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { CSSAnimationKeyframes } from 'react-native-reanimated';
 
-import { GUIDE_WIDTH } from './canvasStyle';
 import { LoopAnimation } from '../../../components/LoopAnimation';
 import { PointingHand } from '../../../components/PointingHand';
 import { accents, colors, radii } from '../../../components/theme';
 import type { StrokeStart } from '../../../domain/ink/strokeStart';
 import { type GlyphViewport, toCanvasPoint } from '../../../domain/touch/glyphViewport';
+
+import { GUIDE_WIDTH } from './canvasStyle';
 
 const PULSE_DURATION_MS = 1400;
 

@@ -1,14 +1,15 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 
+import { PointingHand } from '../../../components/PointingHand';
+import type { WriteHint } from '../../../domain/writing/writeHelp';
+import { useStores } from '../../../stores/useStores';
+
 import type { CanvasLayerProps } from './canvasLayerProps';
 import { Demonstration } from './Demonstration';
 import { COMPARISON_DURATION_MS } from './HintLayer';
 import { MIRROR_FLIP_TOTAL_MS } from './MirrorFlip';
 import { StartMarker } from './StartMarker';
-import { PointingHand } from '../../../components/PointingHand';
-import type { WriteHint } from '../../../domain/writing/writeHelp';
-import { useStores } from '../../../stores/useStores';
 
 const DEMONSTRATION_DELAY_MS = 700;
 

@@ -11,6 +11,7 @@ import { getCanvasLabel } from '../../../content/strings/levelPlayStrings';
 import { getGlyphViewport, getTextScale, type Size } from '../../../domain/touch/glyphViewport';
 import type { WriteStageStore } from '../../../stores/levelPlay/WriteStageStore';
 import { SparkleBurst } from '../SparkleBurst';
+
 import { AnimatedStrokePath } from './AnimatedStrokePath';
 import { INK_WIDTH } from './canvasStyle';
 import { GlyphStrip } from './GlyphStrip';

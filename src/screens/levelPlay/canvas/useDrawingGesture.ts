@@ -4,13 +4,14 @@ import type { ManualGesture } from 'react-native-gesture-handler';
 import { type DerivedValue, useDerivedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
 
-import { createDrawingGesture } from './createDrawingGesture';
-import { useRestTimeout } from './useRestTimeout';
 import type { Stroke } from '../../../domain/ink/stroke';
 import { formatSmoothPath } from '../../../domain/touch/formatSmoothPath';
 import { type GlyphViewport, toGlyphStroke } from '../../../domain/touch/glyphViewport';
 import { getDrawingPointer, type TrackedPointer } from '../../../domain/touch/pointerTracking';
 import type { CanvasStore } from '../../../stores/levelPlay/CanvasStore';
+
+import { createDrawingGesture } from './createDrawingGesture';
+import { useRestTimeout } from './useRestTimeout';
 
 /** A React commit reaches the screen a few frames later, so both layers show a stroke this long. */
 const HANDOVER_OVERLAP_MS = 80;

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { colors } from '../../../components/theme';
+import { applyLetterCase } from '../../../domain/writing/getWritingTarget';
+
 import type { CardContentProps } from './cardContentProps';
 import { CardRowOrColumn } from './CardRowOrColumn';
 import { CardText } from './CardText';
 import { PictureDisc } from './PictureDisc';
-import { colors } from '../../../components/theme';
-import { applyLetterCase } from '../../../domain/writing/getWritingTarget';
 
 /** Fractions of the card's width and height. */
 const columnRatios = { width: 0.8, letterHeight: 0.29, discHeight: 0.38, keywordHeight: 0.1 };

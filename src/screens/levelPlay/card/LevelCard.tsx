@@ -9,6 +9,7 @@ import { useStores } from '../../../stores/useStores';
 import type { LevelPlayProps } from '../levelPlayProps';
 import { SpeakPraise } from '../speak/SpeakPraise';
 import { usePlayLayout } from '../usePlayLayout';
+
 import { LetterContent } from './LetterContent';
 import { NumberContent } from './NumberContent';
 import { WordContent } from './WordContent';

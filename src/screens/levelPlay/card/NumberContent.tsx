@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { GlyphText } from '../../../components/GlyphText';
+
 import type { CardContentProps } from './cardContentProps';
 import { CardRowOrColumn } from './CardRowOrColumn';
 import { TEN_FRAME_CELL_COUNT, TenFrame } from './TenFrame';
-import { GlyphText } from '../../../components/GlyphText';
 
 /** Fractions of the card's width and height. */
 const rowRatios = { digitsWidth: 0.32, digitsHeight: 0.5, frameWidth: 0.54 };

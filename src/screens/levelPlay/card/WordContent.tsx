@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 
+import { applyLetterCase } from '../../../domain/writing/getWritingTarget';
+
 import type { CardContentProps } from './cardContentProps';
 import { CardRowOrColumn } from './CardRowOrColumn';
 import { CardText } from './CardText';
 import { PictureDisc } from './PictureDisc';
-import { applyLetterCase } from '../../../domain/writing/getWritingTarget';
 
 export function WordContent({
   level,

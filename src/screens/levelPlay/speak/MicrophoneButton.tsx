@@ -4,13 +4,14 @@ import { MicrophoneIcon } from 'phosphor-react-native/src/icons/Microphone';
 import type { ReactElement } from 'react';
 import type { CSSAnimationKeyframes } from 'react-native-reanimated';
 
-import { InputLevelRing } from './InputLevelRing';
 import { ChildButton } from '../../../components/ChildButton';
 import { LoopAnimation } from '../../../components/LoopAnimation';
 import { accents } from '../../../components/theme';
 import { levelPlayStrings } from '../../../content/strings/levelPlayStrings';
 import type { SpeakStageStore } from '../../../stores/levelPlay/SpeakStageStore';
 import { useStores } from '../../../stores/useStores';
+
+import { InputLevelRing } from './InputLevelRing';
 
 const PULSE_DURATION_MS = 1300;
 

@@ -8,6 +8,7 @@ import { ControlPanel } from '../ControlPanel';
 import type { LevelPlayProps } from '../levelPlayProps';
 import { ReplayButton } from '../ReplayButton';
 import { usePlayLayout } from '../usePlayLayout';
+
 import { MicrophoneButton } from './MicrophoneButton';
 
 export const SpeakControls = observer(function SpeakControls({

@@ -2,12 +2,13 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import Svg, { G } from 'react-native-svg';
 
-import type { WordProgressProps } from './WordProgress';
 import { accents, colors } from '../../../components/theme';
 import { getGlyph, RULED_LINES } from '../../../domain/ink/glyphTable';
 import { canvasColors } from '../canvas/canvasStyle';
 import { GlyphPath } from '../canvas/GlyphPath';
 import { StrokePath } from '../canvas/StrokePath';
+
+import type { WordProgressProps } from './WordProgress';
 
 /** In glyph units. */
 const BLANK_WIDTH = 56;

@@ -8,6 +8,7 @@ import { Bounce } from '../Bounce';
 import type { LevelPlayProps } from '../levelPlayProps';
 import { ReplayButton } from '../ReplayButton';
 import { usePlayLayout } from '../usePlayLayout';
+
 import { MaskedWord } from './MaskedWord';
 import { WordProgress } from './WordProgress';
 

@@ -8,6 +8,7 @@ import { WritingCanvas } from '../canvas/WritingCanvas';
 import type { LevelPlayProps } from '../levelPlayProps';
 import { StageFrame } from '../StageFrame';
 import { usePlayLayout } from '../usePlayLayout';
+
 import { WordBar } from './WordBar';
 import { WriteControls } from './WriteControls';
 

@@ -1,9 +1,10 @@
-import { getInkBounds } from './getInkBounds';
-import { getInkLength } from './getInkLength';
-import { createSegments, getParallelism, isBesideSegment, type Segment } from './segment';
+import { getInkBounds } from '../geometry/getInkBounds';
+import { getInkLength } from '../geometry/getInkLength';
+import { createSegments, getParallelism, isBesideSegment, type Segment } from '../geometry/segment';
+import { smoothStroke } from '../geometry/smoothStroke';
+import type { Point, Stroke } from '../stroke';
+
 import { separateDot } from './separateDot';
-import { smoothStroke } from './smoothStroke';
-import type { Point, Stroke } from './stroke';
 
 /** In glyph units, because a finger is no steadier on a small glyph. */
 const JITTER_RADIUS = 4;

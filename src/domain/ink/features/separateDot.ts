@@ -1,6 +1,6 @@
-import { getInkBounds, type InkBounds } from './getInkBounds';
-import { getInkSize } from './getInkSize';
-import type { Point, Stroke } from './stroke';
+import { getInkBounds, type InkBounds } from '../geometry/getInkBounds';
+import { getInkSize } from '../geometry/getInkSize';
+import type { Point, Stroke } from '../stroke';
 
 // Fractions of the ink size.
 const MAX_TAP_SIZE = 0.02;

@@ -1,5 +1,6 @@
+import type { Stroke } from '../stroke';
+
 import { getDistance } from './getDistance';
-import type { Stroke } from './stroke';
 
 /** Points farther apart than this many radii are the vertices of a fast stroke, not jitter. */
 const MAX_NEIGHBOR_RADII = 2.5;

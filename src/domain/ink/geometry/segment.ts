@@ -1,6 +1,7 @@
+import type { Point, Stroke } from '../stroke';
+
 import { getDistance } from './getDistance';
 import { resampleStroke } from './resampleStroke';
-import type { Point, Stroke } from './stroke';
 
 /** A short straight piece of a stroke, centered on `x` and `y`. */
 export interface Segment extends Point {

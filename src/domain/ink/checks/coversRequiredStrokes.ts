@@ -1,8 +1,9 @@
-import { getCoverage } from './coverage';
-import type { Skeleton } from './extractSkeleton';
-import { isDotted } from './glyphTraits';
+import type { Skeleton } from '../features/extractSkeleton';
+import { getCoverage } from '../geometry/coverage';
+import { normalizeSegments } from '../geometry/normalizeSegments';
+import { isDotted } from '../glyphTraits';
+
 import type { Guide } from './guide';
-import { normalizeSegments } from './normalizeSegments';
 
 /** In standard deviations of the ink. Generous, because freehand proportions vary. */
 const COVERAGE_RADIUS = 1.2;

@@ -1,5 +1,5 @@
-import { normalizeSegments } from './normalizeSegments';
-import type { Segment } from './segment';
+import { normalizeSegments } from '../geometry/normalizeSegments';
+import type { Segment } from '../geometry/segment';
 
 const GRID_SIZE = 6;
 /** The distance from the origin to the outermost cell centers, in standard deviations. */

@@ -1,11 +1,12 @@
+import { extractFeatures, type Features } from '../features/extractFeatures';
+import type { Skeleton } from '../features/extractSkeleton';
+import { getGlyphModel } from '../features/glyphModel';
+import { getBestSimilarity } from '../features/template';
+import { isDotted } from '../glyphTraits';
+
 import { alignToGuide } from './alignToGuide';
-import { extractFeatures, type Features } from './extractFeatures';
-import type { Skeleton } from './extractSkeleton';
-import { getGlyphModel } from './glyphModel';
-import { isDotted } from './glyphTraits';
 import type { Guide } from './guide';
 import { isUnfinishedTrace } from './isUnfinishedTrace';
-import { getBestSimilarity } from './template';
 
 const MIN_SIMILARITY = 0.8;
 /** From this similarity on, a shape is clear enough to excuse extra ink and a close competitor. */

@@ -1,6 +1,7 @@
+import { hasPointWithin } from '../geometry/hasPointWithin';
+import { getWeightedMean, type Segment } from '../geometry/segment';
+
 import type { Guide } from './guide';
-import { hasPointWithin } from './hasPointWithin';
-import { getWeightedMean, type Segment } from './segment';
 
 // In glyph units.
 const TRACE_RADIUS = 7;

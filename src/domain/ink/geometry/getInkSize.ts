@@ -1,5 +1,6 @@
+import type { Stroke } from '../stroke';
+
 import { getInkBounds } from './getInkBounds';
-import type { Stroke } from './stroke';
 
 /** Returns the longer side of the bounding box of `strokes`. */
 export function getInkSize(strokes: readonly Stroke[]): number {

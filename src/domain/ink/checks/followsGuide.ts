@@ -1,7 +1,8 @@
+import { getCoverage } from '../geometry/coverage';
+import type { Segment } from '../geometry/segment';
+
 import { alignToGuide } from './alignToGuide';
-import { getCoverage } from './coverage';
 import type { Guide } from './guide';
-import type { Segment } from './segment';
 
 /** In glyph units. */
 const FOLLOW_RADIUS = 8;

@@ -1,7 +1,8 @@
-import { findCoveringSegment } from './coverage';
+import { findCoveringSegment } from '../geometry/coverage';
+import { type Segment, translateSegments } from '../geometry/segment';
+import type { Point } from '../stroke';
+
 import type { Guide } from './guide';
-import { type Segment, translateSegments } from './segment';
-import type { Point } from './stroke';
 
 /** In glyph units. */
 const SEARCH_RADIUS = 25;

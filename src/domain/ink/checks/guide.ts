@@ -1,8 +1,8 @@
-import { getGuideStrokes } from './getGuideStrokes';
-import { getInkLength } from './getInkLength';
-import { getInkSize } from './getInkSize';
-import { isDotStroke, isStrokeRequired } from './glyphTraits';
-import { createSegments, type Segment } from './segment';
+import { getInkLength } from '../geometry/getInkLength';
+import { getInkSize } from '../geometry/getInkSize';
+import { createSegments, type Segment } from '../geometry/segment';
+import { getGuideStrokes } from '../getGuideStrokes';
+import { isDotStroke, isStrokeRequired } from '../glyphTraits';
 
 /** In glyph units. */
 const SEGMENT_LENGTH = 6;

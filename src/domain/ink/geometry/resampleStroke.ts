@@ -1,6 +1,7 @@
+import type { InkPoint, Stroke } from '../stroke';
+
 import { getDistance } from './getDistance';
 import { getInkLength } from './getInkLength';
-import type { InkPoint, Stroke } from './stroke';
 
 /**
  * Returns evenly spaced points, about `spacing` apart, from the first point of `stroke` to its

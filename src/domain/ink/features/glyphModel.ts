@@ -1,4 +1,5 @@
-import { getCharacterEntry } from './getCharacterEntry';
+import { getCharacterEntry } from '../getCharacterEntry';
+
 import modelsByCharacter from './glyphModels.generated.json';
 import type { Template } from './template';
 

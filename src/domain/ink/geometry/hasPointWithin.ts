@@ -1,4 +1,4 @@
-import type { Point } from './stroke';
+import type { Point } from '../stroke';
 
 export function hasPointWithin(points: readonly Point[], center: Point, radius: number): boolean {
   for (const { x, y } of points) {

@@ -1,6 +1,7 @@
+import type { InkPoint, Point, Stroke } from '../stroke';
+
 import { getInkLength } from './getInkLength';
 import { resampleStroke } from './resampleStroke';
-import type { InkPoint, Point, Stroke } from './stroke';
 
 // In glyph units.
 const CELL_SIZE = 5;

@@ -1,8 +1,9 @@
-import { getCoverage } from './coverage';
-import type { Skeleton } from './extractSkeleton';
+import type { Skeleton } from '../features/extractSkeleton';
+import { getCoverage } from '../geometry/coverage';
+import { normalizeSegments } from '../geometry/normalizeSegments';
+
 import { followsGuide } from './followsGuide';
 import type { Guide } from './guide';
-import { normalizeSegments } from './normalizeSegments';
 
 /** A trace and three retraces, plus their wobble. */
 const MAX_GUIDE_LENGTHS = 6.5;

@@ -1,4 +1,4 @@
-import type { Stroke } from './stroke';
+import type { Stroke } from '../stroke';
 
 export interface InkBounds {
   readonly minX: number;

@@ -1,5 +1,6 @@
+import type { Stroke } from '../stroke';
+
 import { getDistance } from './getDistance';
-import type { Stroke } from './stroke';
 
 export function getInkLength(strokes: readonly Stroke[]): number {
   let length = 0;
