@@ -43,6 +43,8 @@ module.exports = defineConfig([
   expoConfig,
   {
     rules: {
+      // TypeScript makes the same check in a fraction of the time.
+      'import/namespace': 'off',
       'import/no-restricted-paths': [
         'error',
         { zones: [...layerZones, ...screenZones, ...entryPointZones] },
