@@ -4,5 +4,6 @@ export interface KeyValueStorage {
   getAllKeys(): readonly string[];
   /** Throws if the write fails. */
   setString(key: string, value: string): void;
+  /** Can throw if the removal fails. A missing `key` is not a failure. */
   removeKey(key: string): void;
 }

@@ -53,7 +53,7 @@ export class ProgressStore {
     this.records.writeRecord('progress', levelId, progress);
 
     if (ink.length > 0) {
-      const type = this.readFirstSample(levelId) === undefined ? 'firstSample' : 'latestSample';
+      const type = this.readPreviewSample(levelId) === undefined ? 'firstSample' : 'latestSample';
       this.records.writeRecord(type, levelId, { writtenAt: completedAt, ink: compactInk(ink) });
     }
   }

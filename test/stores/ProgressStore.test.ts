@@ -33,6 +33,16 @@ test('keeps the first and the latest of three samples', async () => {
   expect(samples.map((sample) => sample.ink.length)).toEqual([1, 3]);
 });
 
+test('stores new ink as the latest sample when the first sample is corrupt', async () => {
+  const [oneStroke, twoStrokes, threeStrokes] = ['C', 'B', 'A'].map(getGuideStrokes);
+  const { stores, services } = await recordInks(oneStroke, twoStrokes);
+  services.storage.setString(`v1/firstSample/${LEVEL_ID}`, '{');
+
+  stores.progress.recordRun(LEVEL_ID, buildRun(), threeStrokes);
+
+  expect(stores.progress.readLatestSample(LEVEL_ID).ink).toHaveLength(3);
+});
+
 test('stores no sample for skipped writing', async () => {
   const { stores } = await recordInks([]);
 

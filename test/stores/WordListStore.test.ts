@@ -1,7 +1,11 @@
 import { getGuideStrokes } from '../../src/domain/ink/getGuideStrokes';
 import { buildListDraft, buildRun } from '../support/domainBuilders';
 import { launchStores } from '../support/stores/launchStores';
-import { createServicesWithRecords, recordSnapshots } from '../support/stores/storageSnapshots';
+import {
+  createServicesWithRecords,
+  failRemovals,
+  recordSnapshots,
+} from '../support/stores/storageSnapshots';
 
 async function launchWithPlayedList() {
   const app = await launchStores();
@@ -69,6 +73,15 @@ test('changes nothing when the save fails', async () => {
   stores.wordLists.saveList({ ...list, words: list.words.slice(1) });
 
   expect(getStarsByText(stores)).toEqual({ Mia: 3, Sam: 3 });
+});
+
+test('opens Home when an interrupted deletion cannot be finished', async () => {
+  const services = createServicesWithRecords([['v1/pendingDeletion/family', '["mia"]']]);
+  failRemovals(services.storage);
+
+  const { stores } = await launchStores(services);
+
+  expect(stores.navigation.currentRoute.name).toBe('Home');
 });
 
 describe.each([

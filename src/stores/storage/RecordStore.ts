@@ -3,19 +3,19 @@ import { observable } from 'mobx';
 import type { KeyValueStorage } from '../../services/KeyValueStorage';
 import { makeStoreObservable } from '../makeStoreObservable';
 
-import {
-  recordSchemas,
-  type RecordType,
-  SCHEMA_VERSION,
-  type StoredRecords,
-} from './storageSchema';
+import { parseRecord } from './parseRecord';
+import { type RecordType, SCHEMA_VERSION, type StoredRecords } from './storageSchema';
+
+interface RecordWrite {
+  readonly type: RecordType;
+  readonly id: string;
+  /** The record as JSON, or undefined to remove it. */
+  readonly value: string | undefined;
+}
 
 /** Typed access to storage: one JSON value for each record, validated on every read. */
 export class RecordStore {
-  private readonly failedWritesByKey = observable.map<
-    string,
-    { type: RecordType; value: string }
-  >();
+  private readonly failedWritesByKey = observable.map<string, RecordWrite>();
 
   constructor(private readonly storage: KeyValueStorage) {
     makeStoreObservable(this);
@@ -28,26 +28,24 @@ export class RecordStore {
   /** Returns undefined for a missing or invalid record. */
   readRecord<Type extends RecordType>(type: Type, id: string): StoredRecords[Type] | undefined {
     const key = getKey(type, id);
-    return parseRecord(type, this.failedWritesByKey.get(key)?.value ?? this.storage.getString(key));
+    const failedWrite = this.failedWritesByKey.get(key);
+    const value = failedWrite === undefined ? this.storage.getString(key) : failedWrite.value;
+    return parseRecord(type, id, value);
   }
 
-  /** Returns the valid stored records of `type`, by id. */
+  /** Returns the valid records of `type`, by id. */
   readAllRecords<Type extends RecordType>(type: Type): Map<string, StoredRecords[Type]> {
-    const keyPrefix = getKey(type, '');
     const recordsById = new Map<string, StoredRecords[Type]>();
-    for (const key of this.storage.getAllKeys()) {
-      if (!key.startsWith(keyPrefix)) continue;
-      const record = parseRecord(type, this.storage.getString(key));
-      if (record !== undefined) recordsById.set(key.slice(keyPrefix.length), record);
+    for (const id of this.listIds(type)) {
+      const record = this.readRecord(type, id);
+      if (record !== undefined) recordsById.set(id, record);
     }
     return recordsById;
   }
 
   /** If the write fails, the record stays in memory until `retryFailedWrites` saves it. */
   writeRecord<Type extends RecordType>(type: Type, id: string, record: StoredRecords[Type]): void {
-    const key = getKey(type, id);
-    const value = JSON.stringify(record);
-    if (!this.tryWriteValue(type, key, value)) this.failedWritesByKey.set(key, { type, value });
+    this.applyOrQueueWrite({ type, id, value: JSON.stringify(record) });
   }
 
   /** Returns false if the write fails, and then changes nothing. */
@@ -56,36 +54,45 @@ export class RecordStore {
     id: string,
     record: StoredRecords[Type],
   ): boolean {
-    return this.tryWriteValue(type, getKey(type, id), JSON.stringify(record));
+    return this.tryApplyWrite({ type, id, value: JSON.stringify(record) });
   }
 
-  retryFailedWrites(): void {
-    for (const [key, { type, value }] of this.failedWritesByKey) {
-      this.tryWriteValue(type, key, value);
-    }
-  }
-
-  /** Removes the record and the backups of its invalid values. */
+  /** Also removes the backups of its invalid values. A failure is queued like a failed write. */
   removeRecord(type: RecordType, id: string): void {
-    const key = getKey(type, id);
-    for (let index = this.countBackups(key) - 1; index >= 0; index--) {
-      this.storage.removeKey(getBackupKey(key, index));
-    }
-    this.storage.removeKey(key);
-    this.failedWritesByKey.delete(key);
+    this.applyOrQueueWrite({ type, id, value: undefined });
   }
 
   removeAllRecords(type: RecordType): void {
-    const keyPrefix = getKey(type, '');
-    for (const key of [...this.storage.getAllKeys(), ...this.failedWritesByKey.keys()]) {
-      if (key.startsWith(keyPrefix)) this.removeRecord(type, key.slice(keyPrefix.length));
-    }
+    for (const id of this.listIds(type)) this.removeRecord(type, id);
   }
 
-  private tryWriteValue(type: RecordType, key: string, value: string): boolean {
+  retryFailedWrites(): void {
+    for (const write of this.failedWritesByKey.values()) this.tryApplyWrite(write);
+  }
+
+  private listIds(type: RecordType): Set<string> {
+    const keyPrefix = getKey(type, '');
+    return new Set(
+      [...this.storage.getAllKeys(), ...this.failedWritesByKey.keys()]
+        .filter((key) => key.startsWith(keyPrefix))
+        .map((key) => key.slice(keyPrefix.length)),
+    );
+  }
+
+  private applyOrQueueWrite(write: RecordWrite): void {
+    if (!this.tryApplyWrite(write)) this.failedWritesByKey.set(getKey(write.type, write.id), write);
+  }
+
+  private tryApplyWrite({ type, id, value }: RecordWrite): boolean {
+    const key = getKey(type, id);
     try {
-      this.backUpInvalidValue(type, key);
-      this.storage.setString(key, value);
+      if (value === undefined) {
+        this.removeBackups(key);
+        this.storage.removeKey(key);
+      } else {
+        this.backUpInvalidValue(type, id);
+        this.storage.setString(key, value);
+      }
     } catch {
       return false;
     }
@@ -93,10 +100,18 @@ export class RecordStore {
     return true;
   }
 
-  private backUpInvalidValue(type: RecordType, key: string): void {
+  private backUpInvalidValue(type: RecordType, id: string): void {
+    const key = getKey(type, id);
     const storedValue = this.storage.getString(key);
-    if (storedValue !== undefined && parseRecord(type, storedValue) === undefined) {
+    if (storedValue !== undefined && parseRecord(type, id, storedValue) === undefined) {
       this.storage.setString(getBackupKey(key, this.countBackups(key)), storedValue);
+    }
+  }
+
+  // Last index first, so that a termination leaves no gap for `countBackups` to stop at.
+  private removeBackups(key: string): void {
+    for (let index = this.countBackups(key) - 1; index >= 0; index--) {
+      this.storage.removeKey(getBackupKey(key, index));
     }
   }
 
@@ -113,16 +128,4 @@ function getKey(type: RecordType, id: string): string {
 
 function getBackupKey(key: string, index: number): string {
   return `invalid/${key}/${index}`;
-}
-
-function parseRecord<Type extends RecordType>(
-  type: Type,
-  value: string | undefined,
-): StoredRecords[Type] | undefined {
-  if (value === undefined) return undefined;
-  try {
-    return recordSchemas[type].parse(JSON.parse(value));
-  } catch {
-    return undefined;
-  }
 }

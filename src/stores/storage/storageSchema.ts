@@ -45,47 +45,53 @@ const customWord = z.object({
   order: count,
 });
 
-export const recordSchemas: { readonly [Type in RecordType]: z.ZodMiniType<StoredRecords[Type]> } =
-  {
-    settings: z.object({
-      writingMode: z.enum(['firstLetter', 'wholeWord']),
-      speechRate: z.enum(['slow', 'normal']),
-      micPermission: z.enum(['unknown', 'granted', 'denied']),
-      letterCase: z.enum(['automatic', 'upper', 'lower']),
-      isWriteFromMemoryEnabled: z.boolean(),
-      isLeftHanded: z.boolean(),
-      isSpeakingEnabled: z.boolean(),
-    }),
-    entitlement: z.object({
-      fullUnlock: z.boolean(),
-      verifiedAt: z.nullable(datetime),
-      state: z.enum(['none', 'pending', 'owned']),
-      transactionOpenedAt: z.nullable(datetime),
-    }),
-    modelStatus: z.object({
-      handwritingModel: z.enum(['missing', 'downloading', 'ready', 'failed']),
-      language: z.literal(MODEL_LANGUAGE),
-      bytesDone: count,
-      bytesTotal: count,
-    }),
-    progress: z.object({
-      levelId: z.string(),
-      stars: count.check(z.maximum(MAX_STAR_COUNT)),
-      completedAt: z.nullable(datetime),
-      speakOutcome: z.enum(['matched', 'fallback', 'skipped']),
-      speakAttempts: count,
-      writeOutcome: z.enum(['matched', 'skipped']),
-      writeAttempts: count,
-      mirroredCharacters: z.array(z.string()),
-    }),
-    firstSample: writingSample,
-    latestSample: writingSample,
-    wordList: z.object({
-      id: z.string(),
-      name: z.string().check(z.minLength(1)),
-      createdAt: datetime,
-      updatedAt: datetime,
-      words: z.array(customWord).check(z.minLength(1)),
-    }),
-    pendingDeletion: z.array(z.string()),
-  };
+const customWords = z.array(customWord).check(
+  z.minLength(1),
+  z.refine((words) => words.every((word, index) => word.order === index)),
+);
+
+type RecordSchemas = { readonly [Type in RecordType]: z.ZodMiniType<StoredRecords[Type]> };
+
+export const recordSchemas: RecordSchemas = {
+  settings: z.object({
+    writingMode: z.enum(['firstLetter', 'wholeWord']),
+    speechRate: z.enum(['slow', 'normal']),
+    micPermission: z.enum(['unknown', 'granted', 'denied']),
+    letterCase: z.enum(['automatic', 'upper', 'lower']),
+    isWriteFromMemoryEnabled: z.boolean(),
+    isLeftHanded: z.boolean(),
+    isSpeakingEnabled: z.boolean(),
+  }),
+  entitlement: z.object({
+    fullUnlock: z.boolean(),
+    verifiedAt: z.nullable(datetime),
+    state: z.enum(['none', 'pending', 'owned']),
+    transactionOpenedAt: z.nullable(datetime),
+  }),
+  modelStatus: z.object({
+    handwritingModel: z.enum(['missing', 'downloading', 'ready', 'failed']),
+    language: z.literal(MODEL_LANGUAGE),
+    bytesDone: count,
+    bytesTotal: count,
+  }),
+  progress: z.object({
+    levelId: z.string(),
+    stars: count.check(z.maximum(MAX_STAR_COUNT)),
+    completedAt: z.nullable(datetime),
+    speakOutcome: z.enum(['matched', 'fallback', 'skipped']),
+    speakAttempts: count,
+    writeOutcome: z.enum(['matched', 'skipped']),
+    writeAttempts: count,
+    mirroredCharacters: z.array(z.string()),
+  }),
+  firstSample: writingSample,
+  latestSample: writingSample,
+  wordList: z.object({
+    id: z.string(),
+    name: z.string().check(z.minLength(1)),
+    createdAt: datetime,
+    updatedAt: datetime,
+    words: customWords,
+  }),
+  pendingDeletion: z.array(z.string()),
+};

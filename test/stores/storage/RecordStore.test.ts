@@ -1,7 +1,7 @@
 import { RecordStore } from '../../../src/stores/storage/RecordStore';
 import { buildRun } from '../../support/domainBuilders';
 import { launchStores } from '../../support/stores/launchStores';
-import { createServicesWithRecords } from '../../support/stores/storageSnapshots';
+import { createServicesWithRecords, failRemovals } from '../../support/stores/storageSnapshots';
 
 const progress = { ...buildRun(), levelId: 'a', stars: 3, completedAt: null };
 
@@ -14,6 +14,7 @@ describe.each([
   ['truncated JSON', '{"stars":'],
   ['null', 'null'],
   ['an out-of-range field', JSON.stringify({ ...progress, stars: 9 })],
+  ['the id of another key', JSON.stringify({ ...progress, levelId: 'c' })],
 ])('a record that holds %s', (_, rawValue) => {
   test('does not affect the other records', () => {
     const { records } = createRecordStore({
@@ -30,6 +31,35 @@ describe.each([
     records.writeRecord('progress', 'a', progress);
 
     expect(storage.getString('invalid/v1/progress/a/0')).toBe(rawValue);
+  });
+});
+
+describe('a word list', () => {
+  const savedAt = '2026-03-14T12:00:00.000Z';
+  const word = { id: 'mia', listId: 'family', text: 'Mia', spokenAs: null, order: 0 };
+  const list = {
+    id: 'family',
+    name: 'Family',
+    createdAt: savedAt,
+    updatedAt: savedAt,
+    words: [word],
+  };
+
+  function readList(storedList) {
+    const { records } = createRecordStore({ 'v1/wordList/family': JSON.stringify(storedList) });
+    return records.readRecord('wordList', 'family');
+  }
+
+  test('is valid when its ids agree with its key', () => {
+    expect(readList(list)).toEqual(list);
+  });
+
+  test.each([
+    ['the id of another key', { id: 'pets' }],
+    ['a word of another list', { words: [{ ...word, listId: 'pets' }] }],
+    ['a word whose order is not its index', { words: [{ ...word, order: 4 }] }],
+  ])('is invalid with %s', (_, overrides) => {
+    expect(readList({ ...list, ...overrides })).toBeUndefined();
   });
 });
 
@@ -85,5 +115,40 @@ describe('a failed write', () => {
     records.retryFailedWrites();
 
     expect(records.readRecord('progress', 'a')).toBeUndefined();
+  });
+});
+
+describe('a failed removal', () => {
+  function failRemoval() {
+    const { storage, records } = createRecordStore({ 'v1/progress/a': JSON.stringify(progress) });
+    const removeKeySpy = failRemovals(storage);
+    records.removeRecord('progress', 'a');
+    removeKeySpy.mockRestore();
+    return { storage, records };
+  }
+
+  test('is reported', () => {
+    expect(failRemoval().records.hasFailedWrites).toBe(true);
+  });
+
+  test('reads as missing', () => {
+    expect(failRemoval().records.readRecord('progress', 'a')).toBeUndefined();
+  });
+
+  test('is completed by a retry', () => {
+    const { storage, records } = failRemoval();
+
+    records.retryFailedWrites();
+
+    expect(storage.getAllKeys()).toEqual([]);
+  });
+
+  test('is not retried after its record was written again', () => {
+    const { records } = failRemoval();
+
+    records.writeRecord('progress', 'a', progress);
+    records.retryFailedWrites();
+
+    expect(records.readRecord('progress', 'a')).toEqual(progress);
   });
 });

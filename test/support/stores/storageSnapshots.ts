@@ -7,6 +7,12 @@ export function createServicesWithRecords(records) {
   return services;
 }
 
+export function failRemovals(storage) {
+  return jest.spyOn(storage, 'removeKey').mockImplementation(() => {
+    throw new Error('removeKey failed');
+  });
+}
+
 /** Runs `operation` and returns the contents of `storage` after each of its writes and removals. */
 export function recordSnapshots(storage, operation) {
   const snapshots = [];
