@@ -17,6 +17,8 @@ const TRANSACTION_EXPIRY_MS = 3 * 24 * 60 * 60 * 1000;
 /** The cached entitlement. It follows a started purchase until it is acknowledged. */
 export class EntitlementStore {
   private record: Entitlement;
+  /** True if an earlier purchase request was unresolved when the latest payment sheet opened. */
+  private hasEarlierRequest = false;
 
   constructor(
     private readonly billing: BillingService,
@@ -36,6 +38,7 @@ export class EntitlementStore {
 
   /** Call before the payment sheet opens, so that the purchase survives a killed process. */
   openTransaction(): void {
+    this.hasEarlierRequest = this.record.transactionOpenedAt !== null;
     this.updateRecord({ transactionOpenedAt: new Date().toISOString() });
   }
 
@@ -95,16 +98,18 @@ export class EntitlementStore {
   }
 
   private cancelPurchase(): void {
-    // An earlier pending request can still be approved, so its transaction stays open.
-    if (this.isPending) this.updateRecord({ state: 'none' });
-    else if (!this.isOwned) this.closeTransaction();
+    if (this.isOwned) return;
+    // An earlier request can still be approved, so its transaction stays open.
+    if (this.isPending || this.hasEarlierRequest) this.updateRecord({ state: 'none' });
+    else this.closeTransaction();
   }
 
   private closeTransactionIfExpired(): void {
     const { transactionOpenedAt } = this.record;
     if (transactionOpenedAt === null) return;
-    if (Date.now() - Date.parse(transactionOpenedAt) > TRANSACTION_EXPIRY_MS)
-      this.closeTransaction();
+    // The difference is negative after the clock was set back.
+    const ageMs = Math.abs(Date.now() - Date.parse(transactionOpenedAt));
+    if (ageMs > TRANSACTION_EXPIRY_MS) this.closeTransaction();
   }
 
   private closeTransaction(): void {

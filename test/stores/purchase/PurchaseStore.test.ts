@@ -20,10 +20,15 @@ async function openPurchase(billingState = {}) {
   return app;
 }
 
-async function buyWithOutcome(purchaseOutcome) {
-  const app = await openPurchase({ purchaseOutcome });
-  app.stores.purchase.buyFullUnlock();
+async function pressBuy({ stores, services }, purchaseOutcome) {
+  services.billing.purchaseOutcome = purchaseOutcome;
+  stores.purchase.buyFullUnlock();
   await advanceTime(PAYMENT_SHEET_DURATION_MS);
+}
+
+async function buyWithOutcome(purchaseOutcome) {
+  const app = await openPurchase();
+  await pressBuy(app, purchaseOutcome);
   return app;
 }
 
@@ -125,6 +130,28 @@ describe('a pending purchase', () => {
     const { stores } = await launchStores(services);
 
     expect(stores.entitlement.isPending).toBe(true);
+  });
+
+  test('is granted although two later payment sheets were cancelled', async () => {
+    const app = await buyWithOutcome('pending');
+    await pressBuy(app, 'cancelled');
+    await pressBuy(app, 'cancelled');
+    terminateApp();
+    app.services.billing.approvePurchase();
+
+    const { stores } = await launchStores(app.services);
+
+    expect(stores.entitlement.isOwned).toBe(true);
+  });
+
+  test('expires when the clock was set back by more than three days', async () => {
+    const { services } = await buyWithOutcome('pending');
+    services.billing.ownership = 'none';
+    jest.setSystemTime(Date.now() - FOUR_DAYS_MS);
+
+    const { stores } = await launchStores(services);
+
+    expect(stores.entitlement.isPending).toBe(false);
   });
 
   test('expires when no query lists it after three days', async () => {
