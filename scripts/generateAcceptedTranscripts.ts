@@ -20,15 +20,21 @@ function listAdditionalTranscripts(level: Level): string[] {
     .map(normalizeTranscript);
 }
 
+/** A recognizer joins a repeated letter or number: "BB", "22". But "11" is another level. */
+function listJoinedRepetitions(level: Level, otherLevels: readonly Level[]): string[] {
+  if (level.kind !== 'letter' && level.kind !== 'number') return [];
+  const repetition = level.word.toLowerCase().repeat(2);
+  return otherLevels.some(({ word }) => word === repetition) ? [] : [repetition];
+}
+
 function listAcceptedTranscripts(level: Level): string[] {
   const otherLevels = builtInLevels.filter(
     (otherLevel) => otherLevel.categoryId === level.categoryId && otherLevel !== level,
   );
-  // A recognizer writes a repeated letter as an abbreviation: "BB".
-  const abbreviations = level.kind === 'letter' ? [level.word.toLowerCase().repeat(2)] : [];
-  const derivedTranscripts = [...deriveTranscripts(level, otherLevels), ...abbreviations].filter(
-    (transcript) => !excludedWords.has(transcript) && !fillers.has(transcript),
-  );
+  const derivedTranscripts = [
+    ...deriveTranscripts(level, otherLevels),
+    ...listJoinedRepetitions(level, otherLevels),
+  ].filter((transcript) => !excludedWords.has(transcript) && !fillers.has(transcript));
 
   // The app bundles only the transcripts that the general rules do not already accept.
   const levelWithoutTranscripts = { ...level, acceptedTranscripts: [] };

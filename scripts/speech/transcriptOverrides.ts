@@ -1,10 +1,11 @@
 /**
  * Forms that `deriveTranscripts` cannot supply, keyed by a level's `word` or `keyword`: letter
- * names, words that a recognizer splits, irregular plurals, diminutives, regional vowels and child
- * pronunciations that are not words.
+ * names, words that a recognizer splits or joins, irregular plurals, diminutives, regional vowels
+ * and child pronunciations that are not words.
  */
 export const additionalTranscripts: Record<string, readonly string[]> = {
   A: ['ay', 'eh'],
+  B: ['before ball', 'B4 ball'],
   F: ['ef', 'eff'],
   H: ['aitch', 'haitch'],
   O: ['oh'],
@@ -32,6 +33,7 @@ export const additionalTranscripts: Record<string, readonly string[]> = {
   pig: ['piggie', 'piggy'],
   rabbit: ['bunny rabbit', 'wabbit'],
   tooth: ['teef', 'teeth', 'toof'],
+  tree: ['three'],
   umbrella: ['brella'],
   watermelon: ['water melon'],
   yellow: ['lellow', 'yeyow'],

@@ -1,6 +1,7 @@
 const hesitations = ['ah', 'er', 'hm', 'hmm', 'mm', 'oh', 'uh', 'um', 'umm'];
 const interjections = ['ok', 'okay', 'please', 'yeah', 'yes'];
-const articles = ['a', 'an', 'the'];
+const determiners = ['a', 'an', 'my', 'the'];
+const adjectives = ['big', 'little', 'lowercase', 'uppercase'];
 const introductions = ['is', 'it', 'its', 'that', 'thats', 'this'];
 const reportingClauses = ['i said', 'i say', 'i see', 'i think', 'it says', 'say'];
 const descriptors = ['capital', 'color', 'letter', 'number', 'word'];
@@ -15,7 +16,8 @@ export const trailingFillers: ReadonlySet<string> = new Set([
 /** Normalized phrases that can precede any answer without changing it. */
 export const fillers: ReadonlySet<string> = new Set([
   ...trailingFillers,
-  ...articles,
+  ...determiners,
+  ...adjectives,
   ...introductions,
   ...reportingClauses,
 ]);

@@ -2,6 +2,7 @@ import type { Level } from '../levels/level';
 
 import { fillers, keywordConnectors, trailingFillers } from './fillers';
 import { isSpellingMatch } from './isSpellingMatch';
+import { listHomophones } from './listHomophones';
 import { listPlurals } from './listPlurals';
 import { normalizeTranscript } from './normalizeTranscript';
 
@@ -10,8 +11,11 @@ type PhrasePredicate = (normalizedPhrase: string) => boolean;
 /** Bounds the search for a phrase inside a transcript, so that matching takes linear time. */
 const MAX_PHRASE_TOKEN_COUNT = 4;
 
-/** Would otherwise parse as the article "a" and the letter B. */
-const ALPHABET_PREFIX = 'a b';
+/**
+ * A letter's sentence whose letter was heard as a word: "ace for apple", "he is for egg". The group
+ * is the keyword. A first token of one character is another letter, so the pattern excludes it.
+ */
+const MISHEARD_SENTENCE_PATTERN = /^[a-z]{2,} (?:is )?(?:for|4|in) ([a-z]+)$/;
 
 function createAnswerPredicate(level: Level): PhrasePredicate {
   const exactAnswers = [level.word, level.spokenAs, level.keyword]
@@ -19,16 +23,29 @@ function createAnswerPredicate(level: Level): PhrasePredicate {
     .filter((text) => normalizeTranscript(text) !== '')
     .flatMap((text) => [text, ...listPlurals(text)])
     .map(normalizeTranscript);
+  const alternativeAnswers =
+    level.kind === 'custom'
+      ? listHomophones(normalizeTranscript(level.word))
+      : level.acceptedTranscripts;
 
   return (phrase) =>
     isSpellingMatch(phrase, level.word) ||
     exactAnswers.includes(phrase) ||
-    level.acceptedTranscripts.includes(phrase);
+    alternativeAnswers.includes(phrase);
 }
 
 function createFillerPredicate(level: Level): PhrasePredicate {
   return (phrase) =>
     fillers.has(phrase) || (level.keyword !== null && keywordConnectors.has(phrase));
+}
+
+function isMisheardSentence(normalizedText: string, level: Level): boolean {
+  return MISHEARD_SENTENCE_PATTERN.exec(normalizedText)?.[1] === level.keyword;
+}
+
+/** "A B" starts the alphabet. Only its case shows that "a B" is an article and the letter. */
+function isAlphabetPrefix(transcript: string): boolean {
+  return normalizeTranscript(transcript) === 'a b' && !transcript.includes('a B');
 }
 
 /** Splits `transcript` into the longest known phrases. Returns none if any token is unknown. */
@@ -57,11 +74,12 @@ export function isSpeechMatch(transcripts: readonly string[], level: Level): boo
   const isFiller = createFillerPredicate(level);
   const isKnownPhrase: PhrasePredicate = (phrase) => isAnswer(phrase) || isFiller(phrase);
 
-  return transcripts.map(normalizeTranscript).some((transcript) => {
-    if (isAnswer(transcript)) return true;
-    if (transcript === ALPHABET_PREFIX) return false;
+  return transcripts.some((transcript) => {
+    const normalizedText = normalizeTranscript(transcript);
+    if (isAnswer(normalizedText) || isMisheardSentence(normalizedText, level)) return true;
+    if (isAlphabetPrefix(transcript)) return false;
 
-    const phrases = splitIntoPhrases(transcript, isKnownPhrase);
+    const phrases = splitIntoPhrases(normalizedText, isKnownPhrase);
     const finalPhrase = phrases
       .filter((phrase) => isAnswer(phrase) || !trailingFillers.has(phrase))
       .pop();

@@ -3,15 +3,10 @@ import * as fc from 'fast-check';
 import { builtInLevels } from '../../../src/content/levels';
 import type { Level } from '../../../src/domain/levels/level';
 import { isSpeechMatch } from '../../../src/domain/speech/isSpeechMatch';
-
-function getLevel(word: string): Level {
-  const level = builtInLevels.find((candidate) => candidate.word === word);
-  if (level === undefined) throw new Error(`No built-in level has the word "${word}".`);
-  return level;
-}
+import { findLevel } from '../../support/domainBuilders';
 
 function buildCustomLevel(word: string, spokenAs: string | null = null): Level {
-  return { ...getLevel('cat'), kind: 'custom', word, spokenAs, acceptedTranscripts: [] };
+  return { ...findLevel('cat'), kind: 'custom', word, spokenAs, acceptedTranscripts: [] };
 }
 
 /** For each kind of transcript, examples as `{ transcript: word of the level }`. */
@@ -20,7 +15,7 @@ type Examples = Record<string, Record<string, string>>;
 const acceptedExamples: Examples = {
   'the word in any case and punctuation': { 'Cat!': 'cat', ' b. ': 'B', 'C-A-T': 'cat' },
   'a number as digits or as a word': { 12: '12', Twelve: '12', 'four teen': '14' },
-  'one edit from a long word': { dock: 'duck', hose: 'horse', 'mon key': 'monkey' },
+  'one edit from a long word': { dock: 'duck', hose: 'horse', 'mon key': 'monkey', three: 'tree' },
   'a homophone of a letter': {
     be: 'B',
     bee: 'B',
@@ -46,23 +41,34 @@ const acceptedExamples: Examples = {
     'a cat': 'cat',
     'letter a': 'A',
     'letter B': 'B',
+    'a B': 'B',
+    'big B': 'B',
+    'lowercase b': 'B',
+    'my little dog': 'dog',
     "Um, it's a B": 'B',
     'I see a wabbit': 'rabbit',
     'red color': 'red',
   },
   'a repeated answer': { 'cat cat': 'cat', 'two, two': '2', BB: 'B', 'double you double you': 'W' },
+  'a repeated number written as one number': { 22: '2', '10:10': '10' },
   'a plural': { cats: 'cat', buses: 'bus', leaves: 'leaf', teeth: 'tooth', sixes: '6', "B's": 'B' },
   'the keyword of a letter': { ball: 'B', 'an apple': 'A', son: 'S' },
   'the sentence of a letter': { 'B. B is for ball.': 'B', 'X is in fox': 'X', 'see is 4 cat': 'C' },
+  'the sentence of a letter with a misheard start': {
+    "A's for apple": 'A',
+    'before ball': 'B',
+    'he is for egg': 'E',
+    'excess in fox': 'X',
+  },
 };
 
 const rejectedExamples: Examples = {
   'a rhyming letter': { bee: 'P', dee: 'T', pea: 'B', tea: 'D', be: 'V' },
-  'the recited alphabet': { 'a b c d': 'C', 'a b c': 'A', 'a b': 'B', ABC: 'C' },
+  'the recited alphabet': { 'a b c d': 'C', 'a b c': 'A', 'a b': 'B', 'A B': 'B', ABC: 'C' },
   counting: { 'one two three': '2', 'one two': '12', 'for five': '5' },
   'a similar number': { thirty: '13', sixteen: '6', six: '16', 11: '1', 'twenty one': '20' },
   'a similar word': { hello: 'yellow', people: 'purple', hat: 'cat', caterpillar: 'cat' },
-  'another word': { dog: 'cat', 'a cat': 'A', 'B is for cat': 'B' },
+  'another word': { dog: 'cat', 'a cat': 'A', 'B is for cat': 'B', 'D is for ball': 'B' },
   'a list of guesses': { 'dog cat pig': 'cat', 'red blue': 'blue' },
   'a word that looks like the plural of a letter': { as: 'A', is: 'I', us: 'U' },
   conversation: { um: 'M', uh: 'A', yes: 'S', no: 'O', okay: 'K', 'I see': 'C', 'be a': 'B' },
@@ -71,22 +77,22 @@ const rejectedExamples: Examples = {
 
 describe.each(Object.entries(acceptedExamples))('a transcript that is %s', (_kind, examples) => {
   test.each(Object.entries(examples))('accepts "%s" for %s', (transcript, word) => {
-    expect(isSpeechMatch([transcript], getLevel(word))).toBe(true);
+    expect(isSpeechMatch([transcript], findLevel(word))).toBe(true);
   });
 });
 
 describe.each(Object.entries(rejectedExamples))('a transcript that is %s', (_kind, examples) => {
   test.each(Object.entries(examples))('rejects "%s" for %s', (transcript, word) => {
-    expect(isSpeechMatch([transcript], getLevel(word))).toBe(false);
+    expect(isSpeechMatch([transcript], findLevel(word))).toBe(false);
   });
 });
 
 test('accepts a match in the last alternative', () => {
-  expect(isSpeechMatch(['cap', 'cut', 'cat'], getLevel('cat'))).toBe(true);
+  expect(isSpeechMatch(['cap', 'cut', 'cat'], findLevel('cat'))).toBe(true);
 });
 
 test('rejects an empty list of alternatives', () => {
-  expect(isSpeechMatch([], getLevel('cat'))).toBe(false);
+  expect(isSpeechMatch([], findLevel('cat'))).toBe(false);
 });
 
 test('accepts any one edit to a word longer than 3 letters', () => {
@@ -101,7 +107,6 @@ test('accepts any one edit to a word longer than 3 letters', () => {
     fc.property(editArbitrary, ({ level, index, deletedCount, insertedText }) => {
       const transcript =
         level.word.slice(0, index) + insertedText + level.word.slice(index + deletedCount);
-      fc.pre(transcript !== 'three'); // One edit from "tree", but it is normalized to "3".
 
       expect(isSpeechMatch([transcript], level)).toBe(true);
     }),
@@ -121,6 +126,12 @@ describe('a custom word', () => {
     ['7', 'Seven'],
     ['um, the', 'the'],
     ['yes yes', 'Yes'],
+    ['bee', 'B'],
+    ['double you', 'w'],
+    ['2', 'to'],
+    ['C', 'see'],
+    ['know', 'no'],
+    ['30', 'thirty'],
   ])('accepts "%s" for %s', (transcript, word) => {
     expect(isSpeechMatch([transcript], buildCustomLevel(word))).toBe(true);
   });
@@ -129,6 +140,7 @@ describe('a custom word', () => {
     ['Sam', 'MIA'],
     ['ice', 'Ice Cream'],
     ['p', 'q'],
+    ['bee', 'P'],
   ])('rejects "%s" for %s', (transcript, word) => {
     expect(isSpeechMatch([transcript], buildCustomLevel(word))).toBe(false);
   });
