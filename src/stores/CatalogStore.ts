@@ -79,7 +79,9 @@ export class CatalogStore {
     const levels = this.collections
       .flatMap((collection) => collection.playableLevels)
       .filter((level) => needsPractice(progressByLevelId.get(level.id)));
-    return getCompletedLevels(levels, progressByLevelId).slice(-MAX_PRACTICE_LEVEL_COUNT).reverse();
+    return getCompletedLevels(levels, progressByLevelId, Date.now())
+      .slice(-MAX_PRACTICE_LEVEL_COUNT)
+      .reverse();
   }
 
   getCollection(collectionId: string): CollectionStore {

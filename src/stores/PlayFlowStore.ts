@@ -62,6 +62,7 @@ export class PlayFlowStore {
       hasFullUnlock: this.entitlement.isOwned,
       previousLevelId: this.previousLevelId,
       selectionCount: this.selectionCount++,
+      nowMs: Date.now(),
     });
     if (level !== undefined) this.openLevel(level);
   }

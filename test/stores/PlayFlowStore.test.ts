@@ -1,6 +1,6 @@
 import { getObserverTree } from 'mobx';
 
-import { buildListDraft, findLevel } from '../support/domainBuilders';
+import { buildListDraft, buildRun, findLevel } from '../support/domainBuilders';
 import {
   advanceTime,
   answerGate,
@@ -98,6 +98,24 @@ test('Next Level returns to the grid when the following level is locked', async 
   stores.playFlow.playNextLevel();
 
   expect(getRouteNames(stores)).toEqual(['Home', 'Category']);
+});
+
+test('suggests each completed level in turn after the clock was set back', async () => {
+  const { stores } = await launchStores();
+  for (const word of 'ABCDEFGHIJKLMNOP') {
+    stores.progress.recordRun(findLevel(word).id, buildRun(), []);
+  }
+  jest.setSystemTime(0);
+
+  const suggestedWords = Array.from({ length: 3 }, () => {
+    stores.playFlow.playSuggestedLevel();
+    const { level } = stores.navigation.currentRoute.levelPlay;
+    stores.progress.recordRun(level.id, buildRun(), []);
+    stores.navigation.goHome();
+    return level.word;
+  });
+
+  expect(suggestedWords).toEqual(['A', 'B', 'C']);
 });
 
 test('holds as many routes, listeners and timers after 200 levels as after one', async () => {

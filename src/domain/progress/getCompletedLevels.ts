@@ -11,19 +11,20 @@ export interface CompletedLevel {
 export function getCompletedLevels(
   levels: readonly Level[],
   progressByLevelId: ReadonlyMap<string, Progress>,
+  nowMs: number,
 ): CompletedLevel[] {
-  return levels
+  const completedLevels = levels
     .flatMap((level) => {
       const progress = progressByLevelId.get(level.id);
-      return progress === undefined ? [] : [{ level, progress }];
+      if (progress === undefined) return [];
+      const completedAtMs = progress.completedAt === null ? 0 : Date.parse(progress.completedAt);
+      return [{ level, progress, completedAtMs }];
     })
-    .sort(compareByCompletionTime);
-}
+    .sort((first, second) => first.completedAtMs - second.completedAtMs);
 
-// ISO datetimes in UTC sort as plain strings.
-function compareByCompletionTime(first: CompletedLevel, second: CompletedLevel): number {
-  const firstTime = first.progress.completedAt ?? '';
-  const secondTime = second.progress.completedAt ?? '';
-  if (firstTime === secondTime) return 0;
-  return firstTime < secondTime ? -1 : 1;
+  // A time after `nowMs` was recorded before the clock was set back, so that run is the older one.
+  return [
+    ...completedLevels.filter(({ completedAtMs }) => completedAtMs > nowMs),
+    ...completedLevels.filter(({ completedAtMs }) => completedAtMs <= nowMs),
+  ];
 }

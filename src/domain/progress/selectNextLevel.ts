@@ -10,10 +10,11 @@ interface SelectionInput {
   readonly levels: readonly Level[];
   readonly progressByLevelId: ReadonlyMap<string, Progress>;
   readonly hasFullUnlock: boolean;
-  /** The level that was opened last since launch. If null, the last completed level stands in. */
+  /** The level opened last since launch. If null, the last completed level is excluded instead. */
   readonly previousLevelId: string | null;
   /** The number of earlier selections. Practice and new levels alternate on it. */
   readonly selectionCount: number;
+  readonly nowMs: number;
 }
 
 /**
@@ -23,7 +24,7 @@ interface SelectionInput {
 export function selectNextLevel(input: SelectionInput): Level | undefined {
   const { levels, progressByLevelId, hasFullUnlock, previousLevelId, selectionCount } = input;
   const playableLevels = levels.filter((level) => isLevelPlayable(level, hasFullUnlock));
-  const completedLevels = getCompletedLevels(playableLevels, progressByLevelId);
+  const completedLevels = getCompletedLevels(playableLevels, progressByLevelId, input.nowMs);
   const excludedId = previousLevelId ?? completedLevels.at(-1)?.level.id;
 
   const newLevel = playableLevels.find(({ id }) => id !== excludedId && !progressByLevelId.has(id));

@@ -17,6 +17,7 @@ function selectLevel({ completedWords = [], practiceWords = [], ...overrides }) 
     hasFullUnlock: false,
     previousLevelId: null,
     selectionCount: 0,
+    nowMs: completedWords.length,
     ...overrides,
   });
 }
