@@ -1,6 +1,7 @@
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import { DOWNLOAD_DURATION_MS } from '../../dev/fakes/FakeInkRecognizer';
 import { waitForDelay } from '../../dev/fakes/waitForDelay';
+import { spokenStrings } from '../../src/content/strings/spokenStrings';
 import {
   advanceTime,
   getRouteNames,
@@ -133,6 +134,16 @@ describe('a model that was deleted between levels', () => {
     expect(services.speechSynthesizer.spokenTexts.at(-1)).toBe(
       'Ask a grown-up to connect to the internet.',
     );
+  });
+
+  test('makes Write offer Retry when its download fails on a good connection', async () => {
+    const { services } = await reachWriteOffline();
+    services.inkRecognizer.downloadOutcome = 'failed';
+
+    services.connectivity.setOnline(true);
+    await advanceTime(DOWNLOAD_DURATION_MS);
+
+    expect(services.speechSynthesizer.spokenTexts.at(-1)).toBe(spokenStrings.downloadFailed);
   });
 
   test('is downloaded when the connection returns', async () => {

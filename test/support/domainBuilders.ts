@@ -1,6 +1,4 @@
 import { builtInLevels } from '../../src/content/levels';
-import { getGuideStrokes } from '../../src/domain/ink/getGuideStrokes';
-import { getGlyph } from '../../src/domain/ink/glyphTable';
 
 export function findLevel(word) {
   return builtInLevels.find((level) => level.word === word);
@@ -20,13 +18,6 @@ export function buildRun(overrides = {}) {
 
 export function buildListDraft(name, words) {
   return { id: null, name, words: words.map((text) => ({ id: null, text, spokenAs: null })) };
-}
-
-export function buildMirroredStrokes(character) {
-  const { width } = getGlyph(character);
-  return getGuideStrokes(character).map((stroke) =>
-    stroke.map((point) => ({ ...point, x: width - point.x })),
-  );
 }
 
 /** A dense zigzag over the whole guide. */

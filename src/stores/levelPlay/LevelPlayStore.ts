@@ -3,6 +3,7 @@ import type { Stroke } from '../../domain/ink/stroke';
 import type { Level } from '../../domain/levels/level';
 import type { LevelCollection } from '../../domain/levels/levelCollection';
 import type { LevelRun } from '../../domain/progress/progress';
+import type { DownloadState } from '../HandwritingModelStore';
 import { makeStoreObservable } from '../makeStoreObservable';
 
 import type { LevelContext } from './levelContext';
@@ -11,6 +12,12 @@ import { SpeakStageStore } from './SpeakStageStore';
 import { type WriteResult, WriteStageStore } from './WriteStageStore';
 
 export type Stage = 'listen' | 'speak' | 'write';
+
+const downloadInstructions: Readonly<Record<DownloadState, string>> = {
+  downloading: spokenStrings.downloadingAgain,
+  offline: spokenStrings.askToConnect,
+  failed: spokenStrings.downloadFailed,
+};
 
 /** One run of a level: Listen, then Speak, then Write. */
 export class LevelPlayStore {
@@ -44,28 +51,30 @@ export class LevelPlayStore {
     return currentUtterance !== null && getLevelIntroduction(this.level).includes(currentUtterance);
   }
 
-  /** True while the child is answering, or waiting for the verdict. */
+  /** True while the child is answering, or the ink is being recognized. */
   get isBusy(): boolean {
     return this.speak.isListening || this.write.canvas.isTouched || this.write.isRecognizing;
   }
 
+  private get stageStore(): ListenStageStore | SpeakStageStore | WriteStageStore {
+    const storesByStage = { listen: this.listen, speak: this.speak, write: this.write };
+    return storesByStage[this.stage];
+  }
+
   giveInstruction(): Promise<void> {
-    if (!this.isWaitingForModel) return this[this.stage].giveInstruction();
+    if (!this.isWaitingForModel) return this.stageStore.giveInstruction();
 
     const { handwritingModel, voice } = this.context;
-    const isDownloading = handwritingModel.downloadState === 'downloading';
-    return voice.speakUtterances([
-      isDownloading ? spokenStrings.downloadingAgain : spokenStrings.askToConnect,
-    ]);
+    return voice.speakUtterances([downloadInstructions[handwritingModel.downloadState]]);
   }
 
   replayWord(): Promise<void> {
-    return this[this.stage].replayWord();
+    return this.stageStore.replayWord();
   }
 
   /** Closes the microphone, abandons pending work and ignores input until `giveInstruction`. */
   suspendLevel(): void {
-    this[this.stage].suspendStage();
+    this.stageStore.suspendStage();
   }
 
   private finishListenStage(): void {

@@ -9,6 +9,8 @@ import type { LevelContext } from './levelContext';
 
 const FALLBACK_MISS_COUNT = 3;
 const MAX_ENGINE_RETRY_COUNT = 1;
+/** The system can interrupt every capture, for example while another app records. */
+const SKIP_INTERRUPTION_COUNT = 3;
 
 export class SpeakStageStore {
   isListening = false;
@@ -19,6 +21,7 @@ export class SpeakStageStore {
   outcome: SpeakOutcome | null = null;
   private isActive = false;
   private engineErrorCount = 0;
+  private interruptionCount = 0;
   private readonly scope = new CancellationScope();
 
   constructor(
@@ -107,6 +110,8 @@ export class SpeakStageStore {
         this.skipStage();
         return this.context.microphone.refreshStatus();
       case 'cancelled':
+        this.interruptionCount++;
+        if (this.interruptionCount === SKIP_INTERRUPTION_COUNT) this.skipStage();
         return;
     }
   }

@@ -3,9 +3,10 @@ import {
   advanceTime,
   answerGate,
   launchStores,
+  stallMethod,
   waitUntilSilent,
 } from '../../support/stores/launchStores';
-import { startWriteStage } from '../../support/stores/playLevel';
+import { startSpeakStage, startWriteStage } from '../../support/stores/playLevel';
 
 async function openSilentHome() {
   const app = await launchStores();
@@ -48,6 +49,17 @@ test('does not prompt while the child draws', async () => {
 
   canvas.beginTouch();
   await advanceTime(20_000);
+
+  expect(services.speechSynthesizer.utterances).toHaveLength(utteranceCount);
+});
+
+test('does not prompt while the microphone is open', async () => {
+  const { services, speak } = await startSpeakStage();
+  stallMethod(services.speechListener, 'captureSpeech');
+  const utteranceCount = services.speechSynthesizer.utterances.length;
+
+  void speak.pressMicrophone();
+  await advanceTime(10_000);
 
   expect(services.speechSynthesizer.utterances).toHaveLength(utteranceCount);
 });

@@ -22,6 +22,20 @@ test('plays a rising chime for each star', async () => {
   expect(services.effectPlayer.playedChimes).toEqual(['firstStar', 'secondStar', 'thirdStar']);
 });
 
+test('plays a haptic for each star', async () => {
+  const { services } = await completeCat();
+
+  await advanceTime(3000);
+
+  expect(services.effectPlayer.hapticCount).toBe(3);
+});
+
+test('has stored the progress before the first star lands', async () => {
+  const { services } = await completeCat();
+
+  expect(services.storage.getAllKeys()).toContain('v1/progress/animals-cat');
+});
+
 test('plays no chime after the screen is left', async () => {
   const { stores, services } = await completeCat();
 

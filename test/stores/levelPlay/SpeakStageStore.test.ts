@@ -1,4 +1,5 @@
 import { spokenStrings } from '../../../src/content/strings/spokenStrings';
+import { findLevel } from '../../support/domainBuilders';
 import {
   advanceTime,
   answerGate,
@@ -6,7 +7,7 @@ import {
   stallMethod,
   waitUntilSilent,
 } from '../../support/stores/launchStores';
-import { startSpeakStage } from '../../support/stores/playLevel';
+import { finishListenStage, startSpeakStage } from '../../support/stores/playLevel';
 
 async function startCapture(options) {
   const app = await startSpeakStage(options);
@@ -175,6 +176,18 @@ describe('recognizer faults', () => {
     expect(app.speak.missCount).toBe(0);
   });
 
+  test('skips the stage when the system interrupts three captures', async () => {
+    const { services, speak } = await startSpeakStage();
+    services.speechListener.captureScripts = Array(3).fill({ outcome: 'cancelled' });
+
+    for (let index = 0; index < 3; index++) {
+      void speak.pressMicrophone();
+      await advanceTime(1000);
+    }
+
+    expect(speak.outcome).toBe('skipped');
+  });
+
   test('skips the stage when captures never settle', async () => {
     const { services, speak } = await startSpeakStage();
     stallMethod(services.speechListener, 'captureSpeech');
@@ -218,6 +231,16 @@ describe('undetermined permission', () => {
     stores.navigation.goBack();
 
     expect(speak.outcome).toBe('skipped');
+  });
+
+  test('skips the stage of the next level too once the gate was closed', async () => {
+    const { stores } = await startCapture({ permission: 'unknown' });
+    stores.navigation.goHome();
+
+    stores.playFlow.openLevel(findLevel('dog'));
+    await finishListenStage(stores);
+
+    expect(stores.navigation.currentRoute.levelPlay.stage).toBe('write');
   });
 });
 

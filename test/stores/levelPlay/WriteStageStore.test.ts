@@ -1,9 +1,6 @@
+import { mirrorInk } from '../../../scripts/ink/inkTransforms';
 import { getGuideStrokes } from '../../../src/domain/ink/getGuideStrokes';
-import {
-  buildMirroredStrokes,
-  buildScribbleStrokes,
-  findLevel,
-} from '../../support/domainBuilders';
+import { buildScribbleStrokes, findLevel } from '../../support/domainBuilders';
 import {
   advanceTime,
   failMethod,
@@ -125,7 +122,7 @@ describe('help path', () => {
 
   test.each([
     ['incomplete', getGuideStrokes('B').slice(0, 1)],
-    ['mirrored', buildMirroredStrokes('B')],
+    ['mirrored', mirrorInk(getGuideStrokes('B'))],
     ['scribble', buildScribbleStrokes()],
     ['mismatched', getGuideStrokes('X')],
   ])('gives the hint %s', async (expectedHint, strokes) => {
@@ -135,6 +132,20 @@ describe('help path', () => {
     await submitWriting(write);
 
     expect(canvas.hint).toBe(expectedHint);
+  });
+
+  test.each([
+    [1, false],
+    [2, true],
+  ])('after %i unfinished attempts isDemonstrating is %s', async (attemptCount, expected) => {
+    const { write, canvas } = await startWriteStage({ word: 'B' });
+
+    for (let index = 0; index < attemptCount; index++) {
+      drawStrokes(canvas, getGuideStrokes('B').slice(0, 1));
+      await submitWriting(write);
+    }
+
+    expect(canvas.isDemonstrating).toBe(expected);
   });
 
   test('gives the hint missingGlyphs for a word that stops early', async () => {
@@ -166,7 +177,7 @@ describe('help path', () => {
 
   test('records a mirrored glyph that the child then corrected', async () => {
     const { stores, write, canvas } = await startWriteStage({ word: 'B' });
-    drawStrokes(canvas, buildMirroredStrokes('B'));
+    drawStrokes(canvas, mirrorInk(getGuideStrokes('B')));
     await submitWriting(write);
 
     traceText(canvas, 'B');
@@ -202,6 +213,16 @@ describe.each([
   test('offers Skip the second time', async () => {
     expect((await submitToBrokenRecognizer(2)).write.canSkip).toBe(true);
   });
+});
+
+test('waits for the model when recognition fails because the model is gone', async () => {
+  const { services, levelPlay, write, canvas } = await startWriteStage({ word: 'A' });
+  services.inkRecognizer.modelStatus = 'missing';
+
+  traceText(canvas, 'A');
+  await submitWriting(write);
+
+  expect(levelPlay.isWaitingForModel).toBe(true);
 });
 
 test('ignores a stroke that ends after the level was left', async () => {
