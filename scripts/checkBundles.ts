@@ -5,6 +5,8 @@ import path from 'node:path';
 
 import * as z from 'zod/mini';
 
+import { reportCheck } from './reportCheck';
+
 const BYTES_PER_MB = 1_000_000;
 const MAX_BUNDLE_MB = 5.5;
 const MAX_ASSETS_MB = 5;
@@ -33,11 +35,6 @@ function getTotalSizeMb(filePaths: readonly string[]): number {
     byteCount += statSync(path.join(exportDirectory, filePath)).size;
   }
   return byteCount / BYTES_PER_MB;
-}
-
-function reportCheck(hasPassed: boolean, description: string): void {
-  console.log(`${hasPassed ? 'ok  ' : 'FAIL'} ${description}`);
-  if (!hasPassed) process.exitCode = 1;
 }
 
 function checkSize(name: string, filePaths: readonly string[], maxSizeMb: number): void {

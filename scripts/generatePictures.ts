@@ -8,6 +8,7 @@ import sharp from 'sharp';
 
 import { categories } from '../src/content/categories';
 import { builtInLevels } from '../src/content/levels';
+import { getGlyphIconText } from '../src/domain/levels/glyphIcon';
 
 const OUTPUT_DIRECTORY = 'assets/pictures';
 const MODULE_PATH = 'src/content/pictures.generated.ts';
@@ -35,7 +36,7 @@ function listPictureNames(): string[] {
     .map((level) => level.pictureAsset);
   const categoryPictureNames = categories
     .map((category) => category.iconAsset)
-    .filter((iconAsset) => !iconAsset.startsWith('glyphs:'));
+    .filter((iconAsset) => getGlyphIconText(iconAsset) === null);
   return [
     ...new Set([...levelPictureNames, ...categoryPictureNames, ...interfacePictureNames]),
   ].sort();

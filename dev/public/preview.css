@@ -3,7 +3,7 @@
  *   framed  a phone frame beside the panel (default in a wide window)
  *   full    the app fills the window, and the panel is below it (default in a narrow window)
  *   app     the app alone
- *   phone   the app alone with a phone's safe areas (the content of the frame)
+ *   phone   the app with a phone's safe areas (the content of the frame)
  */
 
 html,

@@ -11,8 +11,9 @@ const browserRates: Record<SpeechRate, number> = { slow: 0.65, normal: 0.9 };
 export class BrowserSpeechSynthesizer extends FakeSpeechSynthesizer {
   protected override playUtterance({ text, rate }: Utterance, signal: AbortSignal): Promise<void> {
     const voice = findOfflineVoice();
-    if (voice === undefined)
+    if (voice === undefined) {
       return waitForDelay(text.length * SILENT_CHARACTER_DURATION_MS, signal);
+    }
 
     return new Promise((resolve) => {
       const utterance = new SpeechSynthesisUtterance(text);

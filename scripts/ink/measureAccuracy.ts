@@ -35,7 +35,7 @@ export function measureAssessment(samples: readonly InkSample[]): Measurement[] 
     strokes: truncateInk(strokes, PARTIAL_FRACTION),
   }));
 
-  const right = glyphs.map(({ label, strokes }) => assessGlyph(strokes, label));
+  const correct = glyphs.map(({ label, strokes }) => assessGlyph(strokes, label));
   const other = glyphs.flatMap(({ label, strokes }) =>
     assessAsEach(strokes, getOtherCharacters(label)),
   );
@@ -51,7 +51,7 @@ export function measureAssessment(samples: readonly InkSample[]): Measurement[] 
     .flatMap(({ strokes }) => assessAsEach(strokes, glyphCharacters));
 
   return [
-    { name: 'Right character is matched', ...getRate(right, 'matched'), min: 92 },
+    { name: 'Right character is matched', ...getRate(correct, 'matched'), min: 92 },
     { name: 'Other character is matched', ...getRate(other, 'matched'), max: 2 },
     { name: 'Mirror image is matched', ...getRate(mirrored, 'matched'), max: 2 },
     { name: 'Mirror image is reported mirrored', ...getRate(mirrored, 'mirrored'), min: 80 },
@@ -62,7 +62,7 @@ export function measureAssessment(samples: readonly InkSample[]): Measurement[] 
       max: 10,
     },
     { name: 'Scribble or doodle is matched', ...getRate(drawings, 'matched'), max: 2.5 },
-    { name: 'Right character is reported scribble', ...getRate(right, 'scribble'), max: 0.3 },
+    { name: 'Right character is reported scribble', ...getRate(correct, 'scribble'), max: 0.3 },
   ];
 }
 

@@ -1,8 +1,9 @@
+import { createGlyphIconAsset } from '../domain/levels/glyphIcon';
 import type { Category } from '../domain/levels/level';
 
 const categoryDefinitions: readonly Omit<Category, 'nameKey' | 'order'>[] = [
-  { id: 'alphabet', iconAsset: 'glyphs:ABC', isFreePartial: true },
-  { id: 'numbers', iconAsset: 'glyphs:123', isFreePartial: false },
+  { id: 'alphabet', iconAsset: createGlyphIconAsset('ABC'), isFreePartial: true },
+  { id: 'numbers', iconAsset: createGlyphIconAsset('123'), isFreePartial: false },
   { id: 'colors', iconAsset: 'rainbow', isFreePartial: false },
   { id: 'animals', iconAsset: 'lion', isFreePartial: false },
   { id: 'outdoors', iconAsset: 'deciduous-tree', isFreePartial: false },
@@ -10,7 +11,7 @@ const categoryDefinitions: readonly Omit<Category, 'nameKey' | 'order'>[] = [
   { id: 'school', iconAsset: 'backpack', isFreePartial: false },
 ];
 
-/** In display order. An `iconAsset` is a picture name, or `glyphs:` and the characters to draw. */
+/** In display order. */
 export const categories: readonly Category[] = categoryDefinitions.map((definition, order) => ({
   ...definition,
   nameKey: definition.id,

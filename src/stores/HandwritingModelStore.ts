@@ -32,7 +32,7 @@ export class HandwritingModelStore {
     return this.status.handwritingModel === 'ready';
   }
 
-  /** What to show while the model is not ready. It stays `missing` only without a connection. */
+  /** Shown while the model is not ready. A download ends as `missing` only when offline. */
   get downloadState(): DownloadState {
     const { handwritingModel } = this.status;
     if (handwritingModel === 'missing') return 'offline';

@@ -16,8 +16,8 @@ import type { RouteStack } from './navigation/RouteStack';
 import type { EntitlementStore } from './purchase/EntitlementStore';
 
 /**
- * The child's way from Home into a level and on to the next. Each action names the screens that
- * offer it and is ignored elsewhere, so of several quick taps only the first counts.
+ * Navigates from Home to a level, and from one level to the next. Each action names the screens
+ * that offer it and is ignored elsewhere, so of several quick taps only the first counts.
  */
 export class PlayFlowStore {
   private previousLevelId: string | null = null;
@@ -35,7 +35,7 @@ export class PlayFlowStore {
 
   openCollection(collection: CollectionStore): void {
     if (!this.isOnScreen('Home', 'ListPicker')) return;
-    if (collection.isLocked) this.askForPurchase([collection.content.name]);
+    if (collection.isLocked) this.openPurchaseGate([collection.content.name]);
     else this.routeStack.resetRoutes(this.getRoutesToGrid(collection));
   }
 
@@ -51,7 +51,7 @@ export class PlayFlowStore {
     if (!this.isOnScreen('Home', 'Category', 'ParentsCorner', 'LevelReport')) return;
     const collection = this.catalog.getCollection(level.categoryId);
     if (collection.isPlayable(level)) this.startLevel(level, collection);
-    else this.askForPurchase([]);
+    else this.openPurchaseGate([]);
   }
 
   playSuggestedLevel(): void {
@@ -104,7 +104,7 @@ export class PlayFlowStore {
     this.routeStack.replaceRoute({ name: 'LevelComplete', levelComplete });
   }
 
-  private askForPurchase(leadingUtterances: readonly string[]): void {
+  private openPurchaseGate(leadingUtterances: readonly string[]): void {
     const announcement = [...leadingUtterances, spokenStrings.askGrownUp];
     this.dependencies.navigation.openGatedScreen('Purchase', announcement);
   }

@@ -12,7 +12,7 @@ import type { SettingsStore } from './SettingsStore';
 const UTTERANCE_BASE_TIMEOUT_MS = 3000;
 const UTTERANCE_TIMEOUT_PER_CHARACTER_MS = 150;
 
-/** The one owner of the voice. */
+/** The only holder of `SpeechSynthesizer`, so that at most one utterance plays. */
 export class VoiceStore {
   currentUtterance: string | null = null;
   hasOfflineVoice = true;

@@ -41,7 +41,7 @@ export interface Stores {
   readonly worksheets: WorksheetStore;
 }
 
-/** Adds the stores that only `startStores` may use. */
+/** Adds the stores that screens may not use. */
 export interface RootStores extends Stores {
   readonly instructions: InstructionStore;
   readonly routeStack: RouteStack;

@@ -3,6 +3,7 @@ import { existsSync } from 'node:fs';
 import { categories } from '../../src/content/categories';
 import { builtInLevels } from '../../src/content/levels';
 import { getPicture } from '../../src/content/pictures';
+import { getGlyphIconText } from '../../src/domain/levels/glyphIcon';
 
 // Plain Node cannot import the WebP files.
 jest.mock('../../src/content/pictures.generated', () => ({ pictures: new Map([['cat', 7]]) }));
@@ -22,7 +23,7 @@ test('every level other than a color has a picture file', () => {
 test('only the category icons drawn from glyphs have no picture file', () => {
   const names = categories.map((category) => category.iconAsset);
 
-  expect(names.filter(isPictureMissing)).toEqual(['glyphs:ABC', 'glyphs:123']);
+  expect(names.filter(isPictureMissing).map(getGlyphIconText)).toEqual(['ABC', '123']);
 });
 
 test('getPicture returns the module id for a known name', () => {

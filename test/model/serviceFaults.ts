@@ -34,7 +34,7 @@ export const ASYNC_METHOD_NAMES = [
 
 export type FaultsByMethodName = Map<(typeof ASYNC_METHOD_NAMES)[number], Fault>;
 
-/** Makes each async method of `services` suffer the fault that `faults` holds at call time. */
+/** Applies to each async method of `services` the fault that `faults` holds at call time. */
 export function injectFaults(services: FakeServices, faults: FaultsByMethodName): void {
   for (const methodName of ASYNC_METHOD_NAMES) {
     const service = Object.values(services).find((candidate) => methodName in candidate);

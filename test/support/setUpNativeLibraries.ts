@@ -4,8 +4,11 @@ import { setUpTests } from 'react-native-reanimated';
 
 const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
 
-// moti reads the deprecated export when it is imported. Remove the filter once it no longer does.
-const MOTI_WARNING = 'SafeAreaView has been deprecated';
+// Remove each entry once its library stops reading the deprecated React Native export.
+const IGNORED_WARNING_PREFIXES = [
+  'SafeAreaView has been deprecated', // moti
+  'InteractionManager has been deprecated', // react-native-draggable-flatlist
+];
 
 // Each mock is the one that its library ships for Jest.
 jest.mock(
@@ -24,5 +27,6 @@ configure({ asyncUtilTimeout: 5000 });
 
 const logWarning = console.warn;
 console.warn = (message, ...details) => {
-  if (!String(message).startsWith(MOTI_WARNING)) logWarning(message, ...details);
+  const isIgnored = IGNORED_WARNING_PREFIXES.some((prefix) => String(message).startsWith(prefix));
+  if (!isIgnored) logWarning(message, ...details);
 };

@@ -10,7 +10,10 @@ interface GlyphCandidate {
   readonly score: number;
 }
 
-/** Ranks `characters` by how much `strokes` resemble them, best first, at any position and size. */
+/**
+ * Ranks `characters` by how much `strokes` resemble them, best first, at any position and size.
+ * The preview and the benchmark call it. The app uses the same templates through `assessGlyph`.
+ */
 export function classifyGlyph(
   strokes: readonly Stroke[],
   characters: readonly string[],

@@ -7,7 +7,7 @@ const WORD_GAP = 64;
 
 const STROKE_INTERVAL_MS = 200;
 
-interface GlyphInk {
+interface GlyphStrokes {
   readonly character: string;
   readonly strokes: readonly Stroke[];
 }
@@ -16,7 +16,7 @@ interface GlyphInk {
  * Arranges separately written glyphs on one line from x = 0, with y unchanged. Timestamps are
  * rewritten to start at 0 and follow the reading order, whatever order the glyphs were written in.
  */
-export function layOutInkLine(glyphInks: readonly GlyphInk[]): Stroke[] {
+export function layOutInkLine(glyphInks: readonly GlyphStrokes[]): Stroke[] {
   const line: Stroke[] = [];
   let lineWidth = 0;
   let gap = GLYPH_GAP;

@@ -5,12 +5,13 @@ export interface Category {
   readonly id: CategoryId;
   /** Key into `categoryNames`. */
   readonly nameKey: CategoryId;
+  /** A picture name, or a value from `createGlyphIconAsset`. */
   readonly iconAsset: string;
   readonly order: number;
   readonly isFreePartial: boolean;
 }
 
-/** Selects how a level is pictured and introduced. Every kind is played by the same rules. */
+/** Selects how a level is pictured, introduced and matched. Every kind has the same stages. */
 export type LevelKind = 'letter' | 'number' | 'color' | 'word' | 'custom';
 
 export interface Level {

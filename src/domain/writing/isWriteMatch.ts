@@ -12,10 +12,10 @@ export function isWriteMatch(
   glyphs: readonly GlyphInk[],
   candidateTexts: readonly string[],
 ): boolean {
-  // The recognizer was trained on adults, so it cannot veto a well-traced word.
+  // The recognizer was trained on adults, so it can misread a word that a child traced well.
   if (glyphs.every((glyph) => glyph.isAccepted)) return true;
 
-  // The recognizer returns candidates for any ink, so it cannot vouch for a scribble.
+  // The recognizer returns candidates for any ink, so a scribble's candidates are ignored.
   if (glyphs.some((glyph) => glyph.assessment === 'scribble')) return false;
 
   return candidateTexts

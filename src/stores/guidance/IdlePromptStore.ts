@@ -38,8 +38,8 @@ export class IdlePromptStore {
     return this.isAwaitingInput && !this.voice.isSpeaking && this.promptCount < MAX_PROMPT_COUNT;
   }
 
-  /** Returns the function that stops the store. */
-  start(): () => void {
+  /** Returns the disposer. */
+  startReactions(): () => void {
     const disposeViewReaction = reaction(() => this.instructions.viewKey, this.resetPrompts);
     const disposeTimerReaction = reaction(() => this.canPrompt, this.restartTimer);
     return () => {

@@ -20,8 +20,8 @@ export class InputGuardStore {
     makeStoreObservable(this);
   }
 
-  /** Returns the function that stops the store. */
-  start(): () => void {
+  /** Returns the disposer. */
+  startReactions(): () => void {
     const disposeReaction = reaction(() => this.instructions.viewKey, this.blockInput);
     return () => {
       disposeReaction();

@@ -36,8 +36,8 @@ export class InstructionStore {
     return `${entry.key}/${this.getStageName(entry.route)}`;
   }
 
-  /** Returns the function that stops the store. */
-  start(): () => void {
+  /** Returns the disposer. */
+  startReactions(): () => void {
     const disposeReaction = reaction(() => this.viewKey, this.switchView);
     return () => {
       disposeReaction();
@@ -84,6 +84,7 @@ export class InstructionStore {
     void this.giveInstruction();
   }
 
+  /** A download counts as a stage for each of its states, since each has its own instruction. */
   private getStageName(route: Route): string {
     const { downloadState } = this.handwritingModel;
     if (route.name === 'Setup') return downloadState;

@@ -41,7 +41,7 @@ export class LevelCompleteStore {
     const { runIndex, voice } = this.context;
     if (this.isConfettiVisible) return voice.speakUtterances([spokenStrings.playNext]);
 
-    this.starTimer.restart(STAR_INTERVAL_MS, this.landNextStar);
+    this.starTimer.restart(STAR_INTERVAL_MS, this.showNextStar);
     const collectionPraise = this.result.didCompleteCollection
       ? [spokenStrings.collectionComplete]
       : [];
@@ -56,20 +56,22 @@ export class LevelCompleteStore {
     this.starTimer.cancel();
   }
 
-  private landNextStar(): void {
+  private showNextStar(): void {
     const { effectPlayer } = this.context;
-    const chimeName = STAR_CHIMES.slice(0, this.result.starCount)[this.landedStarCount];
-    if (chimeName === undefined) return this.showConfetti();
+    const chimeName = STAR_CHIMES[this.landedStarCount];
+    const hasShownAllStars = this.landedStarCount === this.result.starCount;
+    if (hasShownAllStars || chimeName === undefined) return this.showConfetti();
 
     this.landedStarCount++;
     effectPlayer.playChime(chimeName);
     effectPlayer.playLightHaptic();
-    this.starTimer.restart(STAR_INTERVAL_MS, this.landNextStar);
+    this.starTimer.restart(STAR_INTERVAL_MS, this.showNextStar);
   }
 
   private showConfetti(): void {
     this.isConfettiVisible = true;
-    if (this.result.didCompleteCollection)
+    if (this.result.didCompleteCollection) {
       this.context.effectPlayer.playChime('collectionComplete');
+    }
   }
 }

@@ -17,7 +17,7 @@ export class SpeakStageStore {
   /** The microphone's input level, from 0 to 1. */
   inputLevel = 0;
   missCount = 0;
-  /** Set as soon as the stage is decided. Its closing words may still be playing. */
+  /** Set as soon as the stage is decided. Its final utterance may still be playing. */
   outcome: SpeakOutcome | null = null;
   private isActive = false;
   private engineErrorCount = 0;
@@ -38,13 +38,13 @@ export class SpeakStageStore {
   async giveInstruction(): Promise<void> {
     const { level, microphone, voice } = this.context;
     this.isActive = true;
-    // The closing words were interrupted.
+    // The stage was suspended during its final utterance.
     if (this.outcome !== null) return this.onFinish();
     if (!microphone.isSpeakStageEnabled) return this.skipStage();
 
     const signal = this.startTask();
     await voice.speakUtterances([spokenStrings.tapMicrophone, getSpokenWord(level)]);
-    // A permission that was revoked in the background is known only by now.
+    // The status refresh that a return to the foreground starts can end during the utterances.
     if (!signal.aborted && !microphone.isSpeakStageEnabled) this.skipStage();
   }
 
@@ -101,7 +101,7 @@ export class SpeakStageStore {
         this.context.effectPlayer.playChime('success');
         return this.finishStage('matched', getSpeakPraise(this.context.runIndex));
       case 'missed':
-        return this.helpAfterMiss();
+        return this.handleMiss();
       case 'failed':
         return this.engineErrorCount > MAX_ENGINE_RETRY_COUNT
           ? this.skipStage()
@@ -116,7 +116,7 @@ export class SpeakStageStore {
     }
   }
 
-  private async helpAfterMiss(): Promise<void> {
+  private async handleMiss(): Promise<void> {
     const { level, voice } = this.context;
     this.missCount++;
     if (this.missCount === FALLBACK_MISS_COUNT) {
@@ -132,10 +132,10 @@ export class SpeakStageStore {
     if (!signal.aborted) await this.listenForWord();
   }
 
-  private async finishStage(outcome: SpeakOutcome, closingWords: string): Promise<void> {
+  private async finishStage(outcome: SpeakOutcome, finalUtterance: string): Promise<void> {
     this.outcome = outcome;
     const signal = this.startTask();
-    await this.context.voice.speakUtterances([closingWords]);
+    await this.context.voice.speakUtterances([finalUtterance]);
     if (!signal.aborted) this.onFinish();
   }
 

@@ -10,7 +10,7 @@ import { RestartableTimer } from '../async/RestartableTimer';
 
 import type { LevelContext } from './levelContext';
 
-/** How long an interim letter or number must stand, because "six" precedes "sixteen". */
+/** How long an interim letter or number must keep matching, because "six" precedes "sixteen". */
 const INTERIM_STABILITY_MS = 700;
 
 /** The capture window plus time for the engine to start and to finish. */

@@ -8,13 +8,13 @@ import { makeStoreObservable } from '../makeStoreObservable';
 import type { RecordStore } from '../storage/RecordStore';
 import { SINGLETON_ID } from '../storage/storageSchema';
 
-import { limitToStoreTimeout } from './storeTimeout';
+import { applyBillingTimeout } from './applyBillingTimeout';
 
 // A query does not list an Ask to Buy request, and a declined one emits no event. So a transaction
 // that no query finds is closed by age.
 const TRANSACTION_EXPIRY_MS = 3 * 24 * 60 * 60 * 1000;
 
-/** The cached entitlement. It follows a started purchase until it is acknowledged. */
+/** The cached entitlement. It tracks a started purchase until it is acknowledged. */
 export class EntitlementStore {
   private record: Entitlement;
   /** True if an earlier purchase request was unresolved when the latest payment sheet opened. */
@@ -51,7 +51,7 @@ export class EntitlementStore {
 
   /** Asks the app store for the purchase and applies it. Finding none revokes nothing. */
   async queryPurchase(): Promise<Purchase | undefined> {
-    const allPurchases = await limitToStoreTimeout(this.billing.queryPurchases());
+    const allPurchases = await applyBillingTimeout(this.billing.queryPurchases());
     const purchases = allPurchases.filter(({ productId }) => productId === FULL_UNLOCK_PRODUCT_ID);
     const purchase = purchases.find(({ state }) => state === 'purchased') ?? purchases[0];
     if (purchase !== undefined) this.applyPurchase(purchase);

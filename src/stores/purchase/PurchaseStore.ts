@@ -7,8 +7,9 @@ import type {
 import { CancellationScope } from '../async/CancellationScope';
 import { makeStoreObservable } from '../makeStoreObservable';
 
+import { applyBillingTimeout } from './applyBillingTimeout';
 import type { EntitlementStore } from './EntitlementStore';
-import { getBillingErrorCode, limitToStoreTimeout } from './storeTimeout';
+import { getBillingErrorCode } from './getBillingErrorCode';
 
 type RequestStatus = 'loading' | 'ready' | 'buying' | 'cancelled' | BillingErrorCode;
 
@@ -45,7 +46,7 @@ export class PurchaseStore {
     this.requestStatus = 'loading';
     try {
       const [product] = await Promise.all([
-        limitToStoreTimeout(this.billing.fetchProduct(FULL_UNLOCK_PRODUCT_ID)),
+        applyBillingTimeout(this.billing.fetchProduct(FULL_UNLOCK_PRODUCT_ID)),
         this.entitlement.queryPurchase(),
       ]);
       if (!signal.aborted) this.finishLoading('ready', product.displayPrice);

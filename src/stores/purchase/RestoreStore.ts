@@ -5,7 +5,7 @@ import type { BillingErrorCode, BillingService, Purchase } from '../../services/
 import { makeStoreObservable } from '../makeStoreObservable';
 
 import type { EntitlementStore } from './EntitlementStore';
-import { getBillingErrorCode } from './storeTimeout';
+import { getBillingErrorCode } from './getBillingErrorCode';
 
 /** Long enough for an adult to answer the app store's sign-in prompt. */
 const ACCOUNT_SYNC_TIMEOUT_MS = 120_000;

@@ -2,8 +2,8 @@ import * as fc from 'fast-check';
 
 import { getGuideStrokes } from '../../../src/domain/ink/getGuideStrokes';
 import { getNextStrokeStart } from '../../../src/domain/ink/getNextStrokeStart';
-import { getStrokeStarts } from '../../../src/domain/ink/getStrokeStarts';
 import { glyphCharacters } from '../../../src/domain/ink/glyphTable';
+import { createStrokeStart } from '../../../src/domain/ink/strokeStart';
 
 import { arbitraryTrace, buildStroke, moveInk, SEEDED_RUNS } from './inkBuilders';
 
@@ -18,7 +18,7 @@ describe.each(glyphCharacters)('%s', (character) => {
       getNextStrokeStart(strokes.slice(0, strokeCount), character),
     );
 
-    expect(starts).toEqual([...getStrokeStarts(character), null]);
+    expect(starts).toEqual([...getGuideStrokes(character).map(createStrokeStart), null]);
   });
 
   test('returns null after an unsteady trace', () => {

@@ -24,7 +24,7 @@ export class GateInvariant {
   private readonly seenRoutes = new Set<Route>();
   private readonly exitCounts = new Map<FakeServices, number>();
 
-  /** Repeating the answer to the same `gate` earns nothing. */
+  /** A repeated answer to the same `gate` is counted once. */
   recordCorrectAnswer(gate: GateStore): void {
     if (gate !== this.answeredGate) this.unusedAnswerCount++;
     this.answeredGate = gate;

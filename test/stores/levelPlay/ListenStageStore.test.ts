@@ -1,3 +1,4 @@
+import { spokenStrings } from '../../../src/content/strings/spokenStrings';
 import { waitUntilSilent } from '../../support/stores/launchStores';
 import { startLevel } from '../../support/stores/playLevel';
 
@@ -11,7 +12,11 @@ test.each([
 
   await waitUntilSilent(stores);
 
-  expect(services.speechSynthesizer.spokenTexts.slice(1, -1)).toEqual(expectedTexts);
+  expect(services.speechSynthesizer.spokenTexts).toEqual([
+    spokenStrings.home,
+    ...expectedTexts,
+    spokenStrings.tapArrow,
+  ]);
 });
 
 test('stays on Listen until the word has been heard', async () => {

@@ -29,7 +29,7 @@ test('replaces the gate with its destination after a correct answer', async () =
 test('closes the gate after an incorrect answer', async () => {
   const { stores } = await openGate();
 
-  answerGate(stores, 1);
+  answerGate(stores, { isCorrect: false });
 
   expect(getRouteNames(stores)).toEqual(['Home']);
 });
@@ -72,7 +72,7 @@ test('opens no link from Parents Corner without a new correct answer', async () 
   const { stores, services } = await openParentsCorner();
 
   stores.externalLinks.requestPrivacyPolicy();
-  answerGate(stores, 1);
+  answerGate(stores, { isCorrect: false });
 
   expect(services.linkOpener.openedLinks).toEqual([]);
 });

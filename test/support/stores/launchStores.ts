@@ -40,10 +40,10 @@ export function getRouteNames(stores) {
   return stores.navigation.entries.map(({ route }) => route.name);
 }
 
-/** Submits the product of the open gate's operands plus `offset`. */
-export function answerGate(stores, offset = 0) {
+export function answerGate(stores, { isCorrect = true } = {}) {
   const { gate } = stores.navigation.currentRoute;
-  const answer = gate.question.firstOperand * gate.question.secondOperand + offset;
+  const product = gate.question.firstOperand * gate.question.secondOperand;
+  const answer = isCorrect ? product : product + 1;
   for (const digit of String(answer)) gate.enterDigit(Number(digit));
   gate.submitAnswer();
 }

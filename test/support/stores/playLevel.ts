@@ -54,7 +54,7 @@ export async function submitScribbles(write, attemptCount) {
   }
 }
 
-/** Presses Done and waits for the verdict, but not for the speech that follows. */
+/** Presses Done and waits for the recognition result, but not for the speech that follows. */
 export async function submitWriting(write) {
   void write.submitWriting();
   await jest.advanceTimersByTimeAsync(0);

@@ -9,14 +9,21 @@ import type { Guide } from './guide';
 const COVERAGE_RADIUS = 1.2;
 const MIN_STROKE_COVERAGE = 0.3;
 
-/** Tells whether there is ink near each required stroke once `skeleton` is aligned to `guide`. */
+/** True if there is ink near each required stroke once `skeleton` is aligned to `guide`. */
 export function coversRequiredStrokes(skeleton: Skeleton, guide: Guide): boolean {
   if (isDotted(guide.character) && !skeleton.hasDot) {
     return false;
   }
   const inkSegments = normalizeSegments(skeleton.segments);
-  const remainingGuideSegments = normalizeSegments(guide.requiredStrokes.flat());
-  return guide.requiredStrokes
-    .map((stroke) => remainingGuideSegments.splice(0, stroke.length))
-    .every((stroke) => getCoverage(stroke, inkSegments, COVERAGE_RADIUS) >= MIN_STROKE_COVERAGE);
+  // The strokes are normalized together, which keeps their relative positions, and then split.
+  const guideSegments = normalizeSegments(guide.requiredStrokes.flat());
+  let startIndex = 0;
+  for (const stroke of guide.requiredStrokes) {
+    const strokeSegments = guideSegments.slice(startIndex, startIndex + stroke.length);
+    if (getCoverage(strokeSegments, inkSegments, COVERAGE_RADIUS) < MIN_STROKE_COVERAGE) {
+      return false;
+    }
+    startIndex += stroke.length;
+  }
+  return true;
 }

@@ -9,7 +9,7 @@ const FOLLOW_RADIUS = 8;
 const MIN_FOLLOWING_FRACTION = 0.9;
 
 /**
- * Tells whether nearly all of `segments` run along some part of `guide`, allowing for an offset.
+ * True if nearly all of `segments` run along some part of `guide`, allowing for an offset.
  */
 export function followsGuide(segments: readonly Segment[], guide: Guide): boolean {
   const alignedSegments = alignToGuide(segments, guide);

@@ -17,7 +17,7 @@ const MAX_VERTICAL_PASS_COUNT = 5.5;
 const RETRACE_RADIUS = 0.38;
 const MIN_RETRACED_FRACTION = 0.85;
 
-/** Tells whether `skeleton` has more ink than a glyph, other than by a few retraces of `guide`. */
+/** True if `skeleton` has more ink than a glyph, other than by a few retraces of `guide`. */
 export function isScribble(skeleton: Skeleton, guide: Guide): boolean {
   const { size, inkLength } = skeleton;
   if (inkLength > MAX_GUIDE_LENGTHS * guide.length * Math.max(1, size / guide.size)) {

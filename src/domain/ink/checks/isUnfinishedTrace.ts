@@ -11,7 +11,7 @@ const MAX_GAP = 15;
 const MIN_TRACED_FRACTION = 0.92;
 
 /**
- * Tells whether `segments` lie on `guide` where it is displayed and leave a gap in a required
+ * True if `segments` lie on `guide` where it is displayed and leave a gap in a required
  * stroke. Shape alone cannot tell: half of l is still an l.
  */
 export function isUnfinishedTrace(segments: readonly Segment[], guide: Guide): boolean {

@@ -9,7 +9,7 @@ import type { Guide } from './guide';
 import { isUnfinishedTrace } from './isUnfinishedTrace';
 
 const MIN_SIMILARITY = 0.8;
-/** From this similarity on, a shape is clear enough to excuse extra ink and a close competitor. */
+/** At or above this similarity, extra ink is ignored and `CLEAR_FORM_TOLERANCE` applies. */
 export const CLEAR_SIMILARITY = 0.89;
 const MIN_PARTIAL_SIMILARITY = 0.92;
 
@@ -40,7 +40,7 @@ export function createShape(skeleton: Skeleton, guide: Guide): Shape {
   return { skeleton, guide, features, similarity };
 }
 
-/** Tells whether `shape` reads as its character and not as another one. */
+/** True if `shape` reads as its character and not as another one. */
 export function resemblesCharacter(shape: Shape): boolean {
   const { skeleton, guide, similarity } = shape;
   if (similarity >= CLEAR_SIMILARITY) {
@@ -54,7 +54,7 @@ export function resemblesCharacter(shape: Shape): boolean {
   );
 }
 
-/** Tells whether `shape` is nearer to a complete form of its character than to a partial one. */
+/** True if `shape` is nearer to a complete form of its character than to a partial one. */
 export function resemblesCompleteForm({ skeleton, guide, features, similarity }: Shape): boolean {
   const { partialGuideTemplates, partialSampleTemplates } = getGlyphModel(guide.character);
   const guideMargin = similarity - getBestSimilarity(features, partialGuideTemplates);
@@ -68,7 +68,7 @@ export function resemblesCompleteForm({ skeleton, guide, features, similarity }:
   );
 }
 
-/** Tells whether `shape` reads as its character with a part missing, as P does for B. */
+/** True if `shape` reads as its character with a part missing, as P does for B. */
 export function resemblesPartialForm(shape: Shape): boolean {
   const similarity = getPartialSimilarity(shape);
   return (

@@ -37,7 +37,7 @@ export function getParallelism(first: Segment, second: Segment): number {
   return Math.abs(first.directionX * second.directionX + first.directionY * second.directionY);
 }
 
-/** Tells whether `point` lies in the rectangle that extends `segment` by `margins` on each side. */
+/** True if `point` lies in the rectangle that extends `segment` by `margins` on each side. */
 export function isBesideSegment(
   point: Point,
   segment: Segment,
