@@ -33,11 +33,11 @@ export class RecordStore {
     return parseRecord(type, id, value);
   }
 
-  /** Returns the valid records of `type`, by id. */
+  /** Returns the valid records of `type` that are in storage, by id. It ignores queued writes. */
   readAllRecords<Type extends RecordType>(type: Type): Map<string, StoredRecords[Type]> {
     const recordsById = new Map<string, StoredRecords[Type]>();
-    for (const id of this.listIds(type)) {
-      const record = this.readRecord(type, id);
+    for (const id of listIds(type, this.storage.getAllKeys())) {
+      const record = parseRecord(type, id, this.storage.getString(getKey(type, id)));
       if (record !== undefined) recordsById.set(id, record);
     }
     return recordsById;
@@ -63,20 +63,12 @@ export class RecordStore {
   }
 
   removeAllRecords(type: RecordType): void {
-    for (const id of this.listIds(type)) this.removeRecord(type, id);
+    const keys = [...this.storage.getAllKeys(), ...this.failedWritesByKey.keys()];
+    for (const id of listIds(type, keys)) this.removeRecord(type, id);
   }
 
   retryFailedWrites(): void {
     for (const write of this.failedWritesByKey.values()) this.tryApplyWrite(write);
-  }
-
-  private listIds(type: RecordType): Set<string> {
-    const keyPrefix = getKey(type, '');
-    return new Set(
-      [...this.storage.getAllKeys(), ...this.failedWritesByKey.keys()]
-        .filter((key) => key.startsWith(keyPrefix))
-        .map((key) => key.slice(keyPrefix.length)),
-    );
   }
 
   private applyOrQueueWrite(write: RecordWrite): void {
@@ -128,4 +120,9 @@ function getKey(type: RecordType, id: string): string {
 
 function getBackupKey(key: string, index: number): string {
   return `invalid/${key}/${index}`;
+}
+
+function listIds(type: RecordType, keys: readonly string[]): string[] {
+  const keyPrefix = getKey(type, '');
+  return keys.filter((key) => key.startsWith(keyPrefix)).map((key) => key.slice(keyPrefix.length));
 }
