@@ -14,6 +14,7 @@ import {
   openLevel,
   submitScribbles,
 } from '../support/levelPlay/playLevel';
+import { confirmDialog } from '../support/parents/confirmDialog';
 import { openParentsCorner } from '../support/parents/openParentsCorner';
 
 const SAMPLE_TEXT = 'Hello! This is how fast I talk.';
@@ -214,7 +215,7 @@ describe('Reset progress', () => {
   test('erases the stars, and keeps the purchase and the word lists', async () => {
     const services = await renderResetDialog();
 
-    await pressButton('Erase progress');
+    await confirmDialog('Erase progress');
     await restartApp(services);
 
     expect(screen.getByRole('button', { name: 'Animals, 0 stars' })).toBeOnTheScreen();

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { advanceTime } from '../support/app/advanceTime';
 import { pressBack } from '../support/app/pressBack';
 import { pressButton } from '../support/app/pressButton';
+import { confirmDialog } from '../support/parents/confirmDialog';
 import { restartApp } from '../support/app/renderApp';
 import { openLevel } from '../support/levelPlay/playLevel';
 import {
@@ -123,7 +124,7 @@ test('deleting the only list removes its records and shows the empty state', asy
   const { storage } = await openWordLists(playedFamilyList);
   await pressButton('Delete Family');
 
-  await pressButton('Delete list');
+  await confirmDialog('Delete list');
 
   expect(screen.getByText('Add the words that matter')).toBeOnTheScreen();
   expect(storage.getAllKeys().filter((key) => key.includes('list-family'))).toEqual([]);

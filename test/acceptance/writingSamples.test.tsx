@@ -8,6 +8,7 @@ import { pressButton } from '../support/app/pressButton';
 import { launchApp, renderApp } from '../support/app/renderApp';
 import { openLevel, playLevel } from '../support/levelPlay/playLevel';
 import { buildWritingSample } from '../support/parents/buildWritingSample';
+import { confirmDialog } from '../support/parents/confirmDialog';
 import { openParentsCorner } from '../support/parents/openParentsCorner';
 
 /** An L: its stem takes one second, and its foot another. */
@@ -170,7 +171,8 @@ describe('stored samples', () => {
   test('of a deleted list are removed', async () => {
     const services = await renderApp(options);
 
-    await openParentsCorner('My Word Lists', 'Delete Family', 'Delete list');
+    await openParentsCorner('My Word Lists', 'Delete Family');
+    await confirmDialog('Delete list');
 
     expect(getSampleKeys(services)).toEqual(['v1/firstSample/alphabet-l']);
   });
@@ -178,7 +180,8 @@ describe('stored samples', () => {
   test('are all removed by Reset progress', async () => {
     const services = await renderApp(options);
 
-    await openParentsCorner('Settings', 'Reset progress', 'Erase progress');
+    await openParentsCorner('Settings', 'Reset progress');
+    await confirmDialog('Erase progress');
 
     expect(getSampleKeys(services)).toEqual([]);
   });

@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { advanceTime } from '../support/app/advanceTime';
 import { pressBack } from '../support/app/pressBack';
 import { pressButton } from '../support/app/pressButton';
+import { confirmDialog } from '../support/parents/confirmDialog';
 import { createWords } from '../support/wordLists/createWords';
 import {
   enterText,
@@ -151,7 +152,7 @@ describe('pasting', () => {
     await enterText('Words to add', 'cat');
     await pressButton('Close');
 
-    await pressButton('Discard changes');
+    await confirmDialog('Discard changes');
 
     expect(getRowTexts()).toEqual(['Mia']);
   });
@@ -193,7 +194,7 @@ describe('leaving', () => {
   test('Discard changes keeps the stored list', async () => {
     await leaveChangedList();
 
-    await pressButton('Discard changes');
+    await confirmDialog('Discard changes');
 
     expect(screen.getByText('Mia')).toBeOnTheScreen();
   });

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactElement, useState } from 'react';
+import { Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { adultStrings } from '../../content/strings/adultStrings';
@@ -28,13 +28,21 @@ export function ConfirmationDialog({
 }: ConfirmationDialogProps): ReactElement {
   const insets = useSafeAreaInsets();
   const paddingVertical = Math.max(insets.top, insets.bottom) + spacing.lg;
+  const [isConfirmed, setIsConfirmed] = useState(false);
+
+  // iOS can freeze if a screen closes while its modal is fading out, so `onConfirm` waits for
+  // `onDismiss`. Android has no such event.
+  const confirmAction = Platform.OS === 'ios' ? () => setIsConfirmed(true) : onConfirm;
+
   return (
     <Modal
+      visible={!isConfirmed}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
       onRequestClose={onCancel}
+      onDismiss={isConfirmed ? onConfirm : undefined}
     >
       <View style={[StyleSheet.absoluteFill, styles.scrim]} />
       <ScrollView bounces={false} contentContainerStyle={[styles.content, { paddingVertical }]}>
@@ -45,7 +53,7 @@ export function ConfirmationDialog({
           <AdultText color={colors.secondaryText} isCentered style={styles.message}>
             {message}
           </AdultText>
-          <AdultButton variant="destructive" label={confirmLabel} onPress={onConfirm} />
+          <AdultButton variant="destructive" label={confirmLabel} onPress={confirmAction} />
           <AdultButton variant="secondary" label={cancelLabel} onPress={onCancel} />
         </View>
       </ScrollView>
