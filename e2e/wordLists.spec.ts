@@ -6,7 +6,7 @@ import { openLevel, playLevel } from './levelPlay/playLevel';
 import { dragTouch } from './support/dragTouch';
 import { getButton, tapButton } from './support/tap';
 import { test } from './support/test';
-import { getField, openNewList, openStoredList } from './wordLists/editWordList';
+import { getField, openNewList, openStoredList, scrollToLastRow } from './wordLists/editWordList';
 
 const DRAG_STEP_COUNT = 20;
 
@@ -54,6 +54,29 @@ test('a swipe beside the drag handles scrolls the list and keeps its order', asy
 
   await expect(getField(page, 'List name')).not.toBeInViewport();
   await expect(getField(page, 'Word 1')).toHaveValue('Mia');
+});
+
+test('a row can be dragged in the centered column of a tablet', async ({ page }) => {
+  await page.setViewportSize({ width: 1180, height: 820 });
+  await openStoredList(page, ['Mia', 'Sam']);
+
+  await dragVertically(getButton(page, 'Reorder word 2'), getButton(page, 'Reorder word 1'));
+
+  await expect(getField(page, 'Word 1')).toHaveValue('Sam');
+});
+
+test('text typed into a row is saved after scrolling has unmounted the row', async ({ page }) => {
+  await openStoredList(page, createWords(50));
+  await getField(page, 'Word 7').fill('Mia');
+  await tapButton(page, 'Delete word 6');
+  await scrollToLastRow(page, 49);
+  await getField(page, 'Word 49').focus();
+  await expect(getField(page, 'Word 6')).not.toBeAttached();
+
+  await tapButton(page, 'Save');
+
+  const expectedWords = [...createWords(5), 'Mia', ...createWords(50).slice(7)];
+  await expect(page.getByText(expectedWords.join(', '), { exact: true })).toBeVisible();
 });
 
 test('a blocked Save scrolls to an error in the last of 50 rows', async ({ page }) => {

@@ -12,6 +12,7 @@ import {
   openParentsCorner,
   openStoredList,
   openWordLists,
+  scrollToLastRow,
 } from '../wordLists/editWordList';
 
 const LONGEST_NAME = 'Wednesday Homework Words Week9';
@@ -92,10 +93,7 @@ const states: Omit<AppState, 'audience'>[] = [
     isTransient: true,
     async reach(page) {
       await openStoredList(page, createWords(50));
-      await expect(async () => {
-        await page.getByText('Start another list').scrollIntoViewIfNeeded();
-        await expect(getField(page, 'Word 50')).toBeInViewport({ timeout: 500 });
-      }).toPass();
+      await scrollToLastRow(page, 50);
     },
   },
   {

@@ -35,3 +35,11 @@ export async function openStoredList(page: Page, words: StoredWords): Promise<vo
   await tapButton(page, 'Edit Family');
   await expect(getField(page, 'Word 1')).toBeVisible();
 }
+
+/** Rows mount as the list scrolls, so this scrolls until the last of `rowCount` is in view. */
+export async function scrollToLastRow(page: Page, rowCount: number): Promise<void> {
+  await expect(async () => {
+    await page.getByText(/^Paste a list$|Start another list/).scrollIntoViewIfNeeded();
+    await expect(getField(page, `Word ${rowCount}`)).toBeInViewport({ timeout: 500 });
+  }).toPass();
+}

@@ -3,9 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { advanceTime } from '../support/app/advanceTime';
 import { pressBack } from '../support/app/pressBack';
 import { pressButton } from '../support/app/pressButton';
-import { confirmDialog } from '../support/parents/confirmDialog';
 import { restartApp } from '../support/app/renderApp';
 import { openLevel } from '../support/levelPlay/playLevel';
+import { confirmDialog } from '../support/parents/confirmDialog';
 import {
   enterText,
   getRowTexts,

@@ -45,7 +45,7 @@ export function CollectionProgress({
         </View>
       )}
       <View style={styles.middle}>
-        <View style={styles.texts}>
+        <View style={!isLargeText && styles.textRow}>
           <AdultText variant="label" style={styles.title}>
             {title}
           </AdultText>
@@ -83,14 +83,13 @@ const styles = StyleSheet.create({
     borderRadius: 12,
   },
   middle: { flex: 1, gap: spacing.xs },
-  texts: {
+  textRow: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
+    alignItems: 'flex-end',
     justifyContent: 'space-between',
-    columnGap: spacing.sm,
+    gap: spacing.sm,
   },
   title: { flexShrink: 1 },
   bar: { height: 8, borderRadius: radii.pill, backgroundColor: colors.faintGuide },
-  stars: { minWidth: 44, flexDirection: 'row', alignItems: 'center', gap: 2 },
+  stars: { minWidth: 46, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

@@ -35,7 +35,6 @@ export function ListRow({
       style={({ pressed }) => [styles.row, pressed && pressStyles.pressed]}
     >
       <RowIcon size={24} weight={iconWeight} color={colors.adultPrimary} />
-
       <AdultText variant="label" style={styles.label}>
         {label}
       </AdultText>

@@ -13,19 +13,15 @@ import type { Level } from '../../domain/levels/level';
 import type { CollectionStore } from '../../stores/CollectionStore';
 import { useStores } from '../../stores/useStores';
 
-import { CELL_GAP } from './getSampleGridLayout';
-
 interface SampleCellProps {
   readonly level: Level;
   readonly collection: CollectionStore;
-  readonly width: number;
 }
 
 /** A level's most recent writing and its stars. It opens the level's report. */
 export const SampleCell = observer(function SampleCell({
   level,
   collection,
-  width,
 }: SampleCellProps): ReactElement {
   const { navigation, progress } = useStores();
   const isLocked = !collection.isPlayable(level);
@@ -35,7 +31,7 @@ export const SampleCell = observer(function SampleCell({
     <PressableCard
       accessibilityLabel={`${reportStrings.formatLevelName(level)}, ${describeStatus(starCount, isLocked)}`}
       onPress={() => navigation.openAdultScreen({ name: 'LevelReport', level })}
-      style={[styles.cell, { width }]}
+      style={styles.cell}
     >
       <SamplePaper sample={sample} word={level.word} height={80} />
       <View style={styles.caption}>
@@ -58,7 +54,7 @@ function describeStatus(starCount: number, isLocked: boolean): string {
 }
 
 const styles = StyleSheet.create({
-  cell: { marginBottom: CELL_GAP, padding: 6 },
+  cell: { flexGrow: 1, padding: 6 },
   caption: {
     flexDirection: 'row',
     flexWrap: 'wrap',

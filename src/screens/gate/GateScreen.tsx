@@ -1,4 +1,3 @@
-import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,16 +12,13 @@ import { gateStrings } from '../../content/strings/gateStrings';
 import type { GateStore } from '../../stores/navigation/GateStore';
 import { useStores } from '../../stores/useStores';
 
+import { AnswerDisplay } from './AnswerDisplay';
 import { Keypad } from './Keypad';
 
 /** Below this height in dp, the padlock is left out and the keys are shorter. */
 const MIN_FULL_LAYOUT_HEIGHT = 730;
 
-export const GateScreen = observer(function GateScreen({
-  gate,
-}: {
-  readonly gate: GateStore;
-}): ReactElement {
+export function GateScreen({ gate }: { readonly gate: GateStore }): ReactElement {
   const { navigation } = useStores();
   const isLargeText = useIsLargeText();
   const isCompact = useSafeAreaSize().height < MIN_FULL_LAYOUT_HEIGHT || isLargeText;
@@ -43,19 +39,7 @@ export const GateScreen = observer(function GateScreen({
               {gateStrings.formatQuestion(gate.question)}
             </AdultText>
           </View>
-          <View
-            accessible
-            accessibilityLabel={gateStrings.formatAnswerLabel(gate.answerText)}
-            style={styles.answer}
-          >
-            <AdultText
-              variant="display"
-              color={gate.answerText === '' ? colors.secondaryText : colors.text}
-              isCentered
-            >
-              {gate.answerText || gateStrings.answerPlaceholder}
-            </AdultText>
-          </View>
+          <AnswerDisplay gate={gate} />
           <Keypad
             keyHeight={isCompact ? 64 : 76}
             onDigit={gate.enterDigit}
@@ -66,17 +50,9 @@ export const GateScreen = observer(function GateScreen({
       </AdultScrollView>
     </AdultScreen>
   );
-});
+}
 
 const styles = StyleSheet.create({
   content: { alignItems: 'center', gap: spacing.lg },
   padlock: { padding: 20, borderRadius: radii.pill, backgroundColor: accents.violet.background },
-  answer: {
-    minWidth: 148,
-    padding: spacing.md,
-    borderWidth: 2,
-    borderColor: colors.adultPrimary,
-    borderRadius: radii.adultCard,
-    backgroundColor: colors.surface,
-  },
 });

@@ -6,6 +6,7 @@ import { AdultButton } from '../../components/adult/AdultButton';
 import { AdultCard } from '../../components/adult/AdultCard';
 import { AdultScreen } from '../../components/adult/AdultScreen';
 import { columnStyle } from '../../components/adult/columnStyle';
+import { virtualizationProps } from '../../components/adult/virtualizationProps';
 import { spacing } from '../../components/theme';
 import { parentsCornerStrings } from '../../content/strings/parentsCornerStrings';
 import type { CollectionStore } from '../../stores/CollectionStore';
@@ -16,6 +17,7 @@ import { Overview } from './Overview';
 import { ParentsMenu } from './ParentsMenu';
 
 const COLLAPSED_ROW_COUNT = 3;
+const INITIAL_ROW_COUNT = 8;
 
 /** One virtualized list. Its items are the rows of the progress card, which its footer closes. */
 export const ParentsCornerScreen = observer(function ParentsCornerScreen(): ReactElement {
@@ -24,6 +26,8 @@ export const ParentsCornerScreen = observer(function ParentsCornerScreen(): Reac
   return (
     <AdultScreen title={parentsCornerStrings.title} onBack={navigation.goBack}>
       <FlatList
+        {...virtualizationProps}
+        initialNumToRender={INITIAL_ROW_COUNT}
         data={isExpanded ? catalog.collections : selectCollapsedRows(catalog.collections)}
         keyExtractor={({ content }) => content.id}
         renderItem={({ item, index }) => <CollectionRow collection={item} isFirst={index === 0} />}

@@ -5,17 +5,16 @@ import { GlyphText } from '../../components/GlyphText';
 import { colors } from '../../components/theme';
 import { settingsStrings } from '../../content/strings/settingsStrings';
 import type { LetterCase } from '../../domain/settings/settings';
-import { useStores } from '../../stores/useStores';
 
 import { RadioCard } from './RadioCard';
 import { RadioGroup } from './RadioGroup';
+import { useSetting } from './useSetting';
 
 const letterCases: readonly LetterCase[] = ['automatic', 'upper', 'lower'];
 const strings = settingsStrings.letterCase;
 
 export const LetterCaseSection = observer(function LetterCaseSection(): ReactElement {
-  const { settings } = useStores();
-  const selectedCase = settings.values.letterCase;
+  const [selectedCase, setSelectedCase] = useSetting('letterCase');
   return (
     <RadioGroup title={strings.title} caption={strings[selectedCase].caption}>
       {letterCases.map((letterCase) => (
@@ -23,7 +22,7 @@ export const LetterCaseSection = observer(function LetterCaseSection(): ReactEle
           key={letterCase}
           label={strings[letterCase].label}
           isChecked={selectedCase === letterCase}
-          onPress={() => settings.updateSettings({ letterCase })}
+          onPress={() => setSelectedCase(letterCase)}
         >
           <GlyphText
             text={strings[letterCase].sample}

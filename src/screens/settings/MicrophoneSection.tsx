@@ -17,6 +17,7 @@ import { settingsStrings } from '../../content/strings/settingsStrings';
 import { useStores } from '../../stores/useStores';
 
 import { SwitchRow } from './SwitchRow';
+import { useSetting } from './useSetting';
 
 const statusIcons = {
   notAsked: { icon: MicrophoneIcon, accent: accents.violet },
@@ -27,15 +28,15 @@ const statusIcons = {
 } as const;
 
 export const MicrophoneSection = observer(function MicrophoneSection(): ReactElement {
-  const { externalLinks, microphone, navigation, settings } = useStores();
-  const { isSpeakingEnabled } = settings.values;
+  const { externalLinks, microphone, navigation } = useStores();
+  const [isSpeakingEnabled, setIsSpeakingEnabled] = useSetting('isSpeakingEnabled');
   const { status } = microphone;
   return (
     <Section title={settingsStrings.microphoneTitle}>
       <SwitchRow
         {...settingsStrings.speaking}
         isOn={isSpeakingEnabled}
-        onChange={(isOn) => settings.updateSettings({ isSpeakingEnabled: isOn })}
+        onChange={setIsSpeakingEnabled}
       >
         <Mascot pose={isSpeakingEnabled ? 'listening' : 'writing'} size={56} />
       </SwitchRow>

@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite';
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { Platform } from 'react-native';
 
 import { AdultScreen } from '../../components/adult/AdultScreen';
@@ -18,6 +18,8 @@ import { WritingModeSection } from './WritingModeSection';
 export const SettingsScreen = observer(function SettingsScreen(): ReactElement {
   const { navigation, voice } = useStores();
   const { missingVoice } = settingsStrings;
+  // The first render has only the sections that fit a phone's screen.
+  const isFirstRender = useDeferredValue(false, true);
   return (
     <AdultScreen title={settingsStrings.title} onBack={navigation.goBack}>
       <AdultScrollView>
@@ -31,9 +33,13 @@ export const SettingsScreen = observer(function SettingsScreen(): ReactElement {
         <WritingModeSection />
         <LetterCaseSection />
         <WritingAidsSection />
-        <SpeechRateSection />
-        <MicrophoneSection />
-        <ResetSection />
+        {!isFirstRender && (
+          <>
+            <SpeechRateSection />
+            <MicrophoneSection />
+            <ResetSection />
+          </>
+        )}
       </AdultScrollView>
     </AdultScreen>
   );

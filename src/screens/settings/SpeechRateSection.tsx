@@ -13,22 +13,24 @@ import { spokenStrings } from '../../content/strings/spokenStrings';
 import type { SpeechRate } from '../../domain/settings/settings';
 import { useStores } from '../../stores/useStores';
 
+import { useSetting } from './useSetting';
+
 // The slider passes a value of 0 to its native view as undefined, so the values start at 1.
 const sliderValues: Readonly<Record<SpeechRate, number>> = { slow: 1, normal: 2 };
 const strings = settingsStrings.speechRate;
 
 export const SpeechRateSection = observer(function SpeechRateSection(): ReactElement {
   const { settings, voice } = useStores();
-  const selectedRate = settings.values.speechRate;
+  const [selectedRate, setSelectedRate] = useSetting('speechRate');
 
   const selectRate = (speechRate: SpeechRate): void => {
-    settings.updateSettings({ speechRate });
+    setSelectedRate(speechRate);
     void voice.speakUtterances([spokenStrings.speechRateSample]);
   };
 
   const selectSliderValue = (value: number): void => {
     const speechRate = value === sliderValues.slow ? 'slow' : 'normal';
-    // A drag reports the same step many times.
+    // A drag can report the same step again before `selectedRate` is rendered.
     if (speechRate !== settings.values.speechRate) selectRate(speechRate);
   };
 

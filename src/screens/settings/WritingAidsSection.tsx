@@ -3,29 +3,25 @@ import type { ReactElement } from 'react';
 
 import { Section } from '../../components/adult/Section';
 import { settingsStrings } from '../../content/strings/settingsStrings';
-import { useStores } from '../../stores/useStores';
 
 import { GuidePreview } from './GuidePreview';
 import { HandednessPreview } from './HandednessPreview';
 import { SwitchRow } from './SwitchRow';
+import { useSetting } from './useSetting';
 
 export const WritingAidsSection = observer(function WritingAidsSection(): ReactElement {
-  const { settings } = useStores();
-  const { isWriteFromMemoryEnabled, isLeftHanded } = settings.values;
+  const [isFromMemory, setIsFromMemory] = useSetting('isWriteFromMemoryEnabled');
+  const [isLeftHanded, setIsLeftHanded] = useSetting('isLeftHanded');
   return (
     <Section title={settingsStrings.writingAidsTitle}>
       <SwitchRow
         {...settingsStrings.writeFromMemory}
-        isOn={isWriteFromMemoryEnabled}
-        onChange={(isOn) => settings.updateSettings({ isWriteFromMemoryEnabled: isOn })}
+        isOn={isFromMemory}
+        onChange={setIsFromMemory}
       >
-        <GuidePreview hasGuide={!isWriteFromMemoryEnabled} />
+        <GuidePreview hasGuide={!isFromMemory} />
       </SwitchRow>
-      <SwitchRow
-        {...settingsStrings.leftHanded}
-        isOn={isLeftHanded}
-        onChange={(isOn) => settings.updateSettings({ isLeftHanded: isOn })}
-      >
+      <SwitchRow {...settingsStrings.leftHanded} isOn={isLeftHanded} onChange={setIsLeftHanded}>
         <HandednessPreview isLeftHanded={isLeftHanded} />
       </SwitchRow>
     </Section>

@@ -5,24 +5,24 @@ import { GlyphText } from '../../components/GlyphText';
 import { colors } from '../../components/theme';
 import { settingsStrings } from '../../content/strings/settingsStrings';
 import type { WritingMode } from '../../domain/settings/settings';
-import { useStores } from '../../stores/useStores';
 
 import { RadioCard } from './RadioCard';
 import { RadioGroup } from './RadioGroup';
+import { useSetting } from './useSetting';
 
 const writingModes: readonly WritingMode[] = ['firstLetter', 'wholeWord'];
 const strings = settingsStrings.writingMode;
 
 export const WritingModeSection = observer(function WritingModeSection(): ReactElement {
-  const { settings } = useStores();
+  const [selectedMode, setSelectedMode] = useSetting('writingMode');
   return (
     <RadioGroup title={strings.title} caption={strings.caption}>
       {writingModes.map((writingMode) => (
         <RadioCard
           key={writingMode}
           label={strings[writingMode]}
-          isChecked={settings.values.writingMode === writingMode}
-          onPress={() => settings.updateSettings({ writingMode })}
+          isChecked={selectedMode === writingMode}
+          onPress={() => setSelectedMode(writingMode)}
         >
           <GlyphText
             text={settingsStrings.sampleWord}

@@ -20,8 +20,9 @@ interface EditorFooterProps {
 /** The two ways to add words, below the rows. */
 export function EditorFooter({ control, onAddWord, onPasteList }: EditorFooterProps): ReactElement {
   const wordCount = useWatch({ control, name: 'rows', compute: countWords });
-  if (wordCount >= MAX_WORD_COUNT)
+  if (wordCount >= MAX_WORD_COUNT) {
     return <NoticeBanner tone="info" message={editorStrings.listFull} />;
+  }
 
   return (
     <View style={styles.footer}>

@@ -12,22 +12,21 @@ import { IconButton } from '../../components/adult/IconButton';
 import { CollectionIcon } from '../../components/CollectionIcon';
 import { colors, spacing } from '../../components/theme';
 import { wordListsStrings } from '../../content/strings/wordListStrings';
+import type { LevelCollection } from '../../domain/levels/levelCollection';
 import type { CollectionStore } from '../../stores/CollectionStore';
+import { useStores } from '../../stores/useStores';
 
 interface WordListCardProps {
   readonly list: CollectionStore;
-  readonly onEdit: () => void;
-  readonly onPrint: () => void;
-  readonly onDelete: () => void;
+  readonly onDelete: (list: LevelCollection) => void;
 }
 
 export const WordListCard = observer(function WordListCard({
   list,
-  onEdit,
-  onPrint,
   onDelete,
 }: WordListCardProps): ReactElement {
-  const { name, levels } = list.content;
+  const { navigation } = useStores();
+  const { id: listId, name, levels } = list.content;
   return (
     <AdultCard style={styles.card}>
       <View style={styles.row}>
@@ -49,21 +48,21 @@ export const WordListCard = observer(function WordListCard({
             icon={PencilSimpleIcon}
             label={wordListsStrings.edit}
             accessibilityLabel={wordListsStrings.formatEditLabel(name)}
-            onPress={onEdit}
+            onPress={() => navigation.openAdultScreen({ name: 'WordListEditor', listId })}
           />
           <AdultButton
             variant="secondary"
             icon={PrinterIcon}
             label={wordListsStrings.print}
             accessibilityLabel={wordListsStrings.formatPrintLabel(name)}
-            onPress={onPrint}
+            onPress={() => navigation.openAdultScreen({ name: 'Worksheet', collection: list })}
           />
         </View>
         <IconButton
           icon={TrashIcon}
           color={colors.secondaryText}
           accessibilityLabel={wordListsStrings.formatDeleteLabel(name)}
-          onPress={onDelete}
+          onPress={() => onDelete(list.content)}
         />
       </View>
     </AdultCard>

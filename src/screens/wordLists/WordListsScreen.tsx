@@ -10,6 +10,7 @@ import { AdultText } from '../../components/adult/AdultText';
 import { columnStyle } from '../../components/adult/columnStyle';
 import { ConfirmationDialog } from '../../components/adult/ConfirmationDialog';
 import { EmptyState } from '../../components/adult/EmptyState';
+import { virtualizationProps } from '../../components/adult/virtualizationProps';
 import { spacing } from '../../components/theme';
 import { wordListsStrings } from '../../content/strings/wordListStrings';
 import type { LevelCollection } from '../../domain/levels/levelCollection';
@@ -21,9 +22,6 @@ export const WordListsScreen = observer(function WordListsScreen(): ReactElement
   const { catalog, navigation, wordLists } = useStores();
   const [listToDelete, setListToDelete] = useState<LevelCollection | null>(null);
 
-  const openEditor = (listId: string | null): void =>
-    navigation.openAdultScreen({ name: 'WordListEditor', listId });
-
   return (
     <AdultScreen
       title={wordListsStrings.title}
@@ -32,7 +30,7 @@ export const WordListsScreen = observer(function WordListsScreen(): ReactElement
         <AdultButton
           label={wordListsStrings.create}
           icon={PlusIcon}
-          onPress={() => openEditor(null)}
+          onPress={() => navigation.openAdultScreen({ name: 'WordListEditor', listId: null })}
         />
       }
     >
@@ -42,6 +40,7 @@ export const WordListsScreen = observer(function WordListsScreen(): ReactElement
         </AdultScrollView>
       ) : (
         <FlatList
+          {...virtualizationProps}
           // Newest first, so that a list is in view as soon as it is created.
           data={[...catalog.lists].reverse()}
           keyExtractor={(list) => list.content.id}
@@ -51,14 +50,7 @@ export const WordListsScreen = observer(function WordListsScreen(): ReactElement
               {wordListsStrings.introduction}
             </AdultText>
           }
-          renderItem={({ item: list }) => (
-            <WordListCard
-              list={list}
-              onEdit={() => openEditor(list.content.id)}
-              onPrint={() => navigation.openAdultScreen({ name: 'Worksheet', collection: list })}
-              onDelete={() => setListToDelete(list.content)}
-            />
-          )}
+          renderItem={({ item }) => <WordListCard list={item} onDelete={setListToDelete} />}
         />
       )}
       {listToDelete !== null && (

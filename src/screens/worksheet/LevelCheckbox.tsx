@@ -1,3 +1,4 @@
+import { observer } from 'mobx-react-lite';
 import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
@@ -8,19 +9,24 @@ import { LevelPicture } from '../../components/LevelPicture';
 import { colors, radii, spacing } from '../../components/theme';
 import type { Level } from '../../domain/levels/level';
 
+import type { LevelSelection } from './LevelSelection';
+
 interface LevelCheckboxProps {
   readonly level: Level;
-  readonly isChecked: boolean;
-  readonly onToggle: () => void;
+  readonly selection: LevelSelection;
 }
 
-export function LevelCheckbox({ level, isChecked, onToggle }: LevelCheckboxProps): ReactElement {
+export const LevelCheckbox = observer(function LevelCheckbox({
+  level,
+  selection,
+}: LevelCheckboxProps): ReactElement {
+  const isChecked = selection.isSelected(level);
   return (
     <Pressable
       role="checkbox"
       aria-label={level.word}
       aria-checked={isChecked}
-      onPress={onToggle}
+      onPress={() => selection.toggleLevel(level)}
       style={({ pressed }) => [
         styles.tile,
         isChecked && styles.checkedTile,
@@ -36,7 +42,7 @@ export function LevelCheckbox({ level, isChecked, onToggle }: LevelCheckboxProps
       </View>
     </Pressable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: {

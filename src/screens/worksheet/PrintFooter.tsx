@@ -4,19 +4,26 @@ import type { ReactElement } from 'react';
 
 import { AdultButton } from '../../components/adult/AdultButton';
 import { NoticeBanner } from '../../components/adult/NoticeBanner';
+import { getPicture } from '../../content/pictures';
 import { worksheetStrings } from '../../content/strings/worksheetStrings';
+import type { CollectionStore } from '../../stores/CollectionStore';
 import { useStores } from '../../stores/useStores';
 
+import type { LevelSelection } from './LevelSelection';
+
 interface PrintFooterProps {
-  readonly hasSelection: boolean;
-  readonly onPrint: () => void;
+  readonly collection: CollectionStore;
+  readonly selection: LevelSelection;
 }
 
 export const PrintFooter = observer(function PrintFooter({
-  hasSelection,
-  onPrint,
+  collection,
+  selection,
 }: PrintFooterProps): ReactElement {
-  const { status } = useStores().worksheets;
+  const { worksheets } = useStores();
+  const { status } = worksheets;
+  const levelIds = new Set(selection.levels.map((level) => level.id));
+  const hasSelection = levelIds.size > 0;
   const idleLabel = hasSelection ? worksheetStrings.print : worksheetStrings.selectToPrint;
   return (
     <>
@@ -32,7 +39,7 @@ export const PrintFooter = observer(function PrintFooter({
         label={status === 'preparing' ? worksheetStrings.preparing : idleLabel}
         isBusy={status === 'preparing'}
         isDisabled={!hasSelection}
-        onPress={onPrint}
+        onPress={() => worksheets.requestPrint(collection, levelIds, getPicture)}
       />
     </>
   );

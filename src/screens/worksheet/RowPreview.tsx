@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
@@ -22,7 +22,10 @@ interface RowPreviewProps {
 }
 
 /** Shows the same drawings that the sheet prints for `level`. */
-export function RowPreview({ level, letterCase }: RowPreviewProps): ReactElement {
+export const RowPreview = memo(function RowPreview({
+  level,
+  letterCase,
+}: RowPreviewProps): ReactElement {
   const { picture, pictureName, text, lines } = createWorksheetRow(level, letterCase);
   const scale = PICTURE_SIZE / picture.width;
   return (
@@ -49,7 +52,7 @@ export function RowPreview({ level, letterCase }: RowPreviewProps): ReactElement
       <AdultText variant="caption">{worksheetStrings.previewCaption}</AdultText>
     </AdultCard>
   );
-}
+});
 
 function DrawingPaths({ drawing }: { readonly drawing: Drawing }): ReactElement {
   return (

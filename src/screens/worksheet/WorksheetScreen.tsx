@@ -2,17 +2,21 @@ import { observer } from 'mobx-react-lite';
 import { type ReactElement, useEffect, useState } from 'react';
 
 import { AdultScreen } from '../../components/adult/AdultScreen';
-import { AdultScrollView } from '../../components/adult/AdultScrollView';
+import { LevelGrid } from '../../components/adult/LevelGrid';
 import { NoticeBanner } from '../../components/adult/NoticeBanner';
-import { SectionTitle } from '../../components/adult/SectionTitle';
-import { getPicture } from '../../content/pictures';
 import { worksheetStrings } from '../../content/strings/worksheetStrings';
 import type { CollectionStore } from '../../stores/CollectionStore';
 import { useStores } from '../../stores/useStores';
 
-import { LevelSelector } from './LevelSelector';
+import { LevelCheckbox } from './LevelCheckbox';
+import { LevelSelection } from './LevelSelection';
 import { PrintFooter } from './PrintFooter';
-import { RowPreview } from './RowPreview';
+import { SelectionHeader } from './SelectionHeader';
+
+// In dp. A cell is wide enough for the longest word.
+const MIN_CELL_WIDTH = 72;
+const CELL_PADDING = 14;
+const CHARACTER_WIDTH = 10;
 
 interface WorksheetScreenProps {
   readonly collection: CollectionStore;
@@ -21,42 +25,38 @@ interface WorksheetScreenProps {
 export const WorksheetScreen = observer(function WorksheetScreen({
   collection,
 }: WorksheetScreenProps): ReactElement {
-  const { navigation, settings, worksheets } = useStores();
+  const { navigation, worksheets } = useStores();
+  const [selection] = useState(() => new LevelSelection(collection));
   const { content, playableLevels } = collection;
-  // Null selects every playable level, including those that a purchase unlocks from this screen.
-  const [chosenIds, setChosenIds] = useState<ReadonlySet<string> | null>(null);
-  const selectedIds = chosenIds ?? new Set(playableLevels.map((level) => level.id));
-  const previewLevel = playableLevels.find(({ id }) => selectedIds.has(id)) ?? content.levels[0];
   const lockedLevelCount = content.levels.length - playableLevels.length;
+  const maxWordLength = Math.max(...content.levels.map((level) => level.word.length));
 
   useEffect(() => () => worksheets.cancelPrint(), [worksheets]);
 
-  const footer = (
-    <PrintFooter
-      hasSelection={selectedIds.size > 0}
-      onPrint={() => worksheets.requestPrint(collection, selectedIds, getPicture)}
+  const lockedNotice = (
+    <NoticeBanner
+      tone="info"
+      message={worksheetStrings.formatLockedLevels(lockedLevelCount)}
+      action={{
+        label: worksheetStrings.seeFullVersion,
+        onPress: () => navigation.openGatedScreen('Purchase'),
+      }}
     />
   );
 
   return (
-    <AdultScreen title={worksheetStrings.title} onBack={navigation.goBack} footer={footer}>
-      <AdultScrollView>
-        <SectionTitle title={content.name} />
-        {previewLevel && (
-          <RowPreview level={previewLevel} letterCase={settings.values.letterCase} />
-        )}
-        <LevelSelector levels={playableLevels} selectedIds={selectedIds} onChange={setChosenIds} />
-        {lockedLevelCount > 0 && (
-          <NoticeBanner
-            tone="info"
-            message={worksheetStrings.formatLockedLevels(lockedLevelCount)}
-            action={{
-              label: worksheetStrings.seeFullVersion,
-              onPress: () => navigation.openGatedScreen('Purchase'),
-            }}
-          />
-        )}
-      </AdultScrollView>
+    <AdultScreen
+      title={worksheetStrings.title}
+      onBack={navigation.goBack}
+      footer={<PrintFooter collection={collection} selection={selection} />}
+    >
+      <LevelGrid
+        levels={playableLevels}
+        minCellWidth={Math.max(MIN_CELL_WIDTH, maxWordLength * CHARACTER_WIDTH + CELL_PADDING)}
+        renderLevel={(level) => <LevelCheckbox level={level} selection={selection} />}
+        header={<SelectionHeader collection={collection} selection={selection} />}
+        footer={lockedLevelCount > 0 ? lockedNotice : null}
+      />
     </AdultScreen>
   );
 });
