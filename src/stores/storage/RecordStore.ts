@@ -36,8 +36,11 @@ export class RecordStore {
   /** Returns the valid records of `type` that are in storage, by id. It ignores queued writes. */
   readAllRecords<Type extends RecordType>(type: Type): Map<string, StoredRecords[Type]> {
     const recordsById = new Map<string, StoredRecords[Type]>();
-    for (const id of listIds(type, this.storage.getAllKeys())) {
-      const record = parseRecord(type, id, this.storage.getString(getKey(type, id)));
+    const keyPrefix = getKey(type, '');
+    for (const key of this.storage.getAllKeys()) {
+      if (!key.startsWith(keyPrefix)) continue;
+      const id = key.slice(keyPrefix.length);
+      const record = parseRecord(type, id, this.storage.getString(key));
       if (record !== undefined) recordsById.set(id, record);
     }
     return recordsById;
@@ -63,8 +66,10 @@ export class RecordStore {
   }
 
   removeAllRecords(type: RecordType): void {
-    const keys = [...this.storage.getAllKeys(), ...this.failedWritesByKey.keys()];
-    for (const id of listIds(type, keys)) this.removeRecord(type, id);
+    const keyPrefix = getKey(type, '');
+    for (const key of [...this.storage.getAllKeys(), ...this.failedWritesByKey.keys()]) {
+      if (key.startsWith(keyPrefix)) this.removeRecord(type, key.slice(keyPrefix.length));
+    }
   }
 
   retryFailedWrites(): void {
@@ -120,9 +125,4 @@ function getKey(type: RecordType, id: string): string {
 
 function getBackupKey(key: string, index: number): string {
   return `invalid/${key}/${index}`;
-}
-
-function listIds(type: RecordType, keys: readonly string[]): string[] {
-  const keyPrefix = getKey(type, '');
-  return keys.filter((key) => key.startsWith(keyPrefix)).map((key) => key.slice(keyPrefix.length));
 }
