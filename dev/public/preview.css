@@ -113,3 +113,8 @@ html {
   position: fixed;
   visibility: hidden;
 }
+
+/* Expo's reload badge would cover the app's bottom left corner. */
+.__expo_fast_refresh {
+  display: none !important;
+}
