@@ -6,6 +6,7 @@ import type { LevelCollection } from '../domain/levels/levelCollection';
 import { type CompletedLevel, getCompletedLevels } from '../domain/progress/getCompletedLevels';
 import { needsPractice } from '../domain/progress/needsPractice';
 import { createCustomLevel } from '../domain/wordLists/createCustomLevel';
+import type { CustomList } from '../domain/wordLists/customList';
 
 import { CollectionStore } from './CollectionStore';
 import { makeStoreObservable } from './makeStoreObservable';
@@ -18,6 +19,7 @@ const MAX_PRACTICE_LEVEL_COUNT = 3;
 /** The built-in categories and the custom lists, in one shape. */
 export class CatalogStore {
   readonly categories: readonly CollectionStore[];
+  private readonly collectionsByList = new WeakMap<CustomList, CollectionStore>();
 
   constructor(
     private readonly wordLists: WordListStore,
@@ -38,16 +40,7 @@ export class CatalogStore {
   }
 
   get lists(): readonly CollectionStore[] {
-    return this.wordLists.lists.map(({ id, name, words }, order) =>
-      this.createCollection({
-        id,
-        kind: 'list',
-        name,
-        order,
-        iconAsset: null,
-        levels: words.map(createCustomLevel),
-      }),
-    );
+    return this.wordLists.lists.map((list, order) => this.getListCollection(list, order));
   }
 
   get collections(): readonly CollectionStore[] {
@@ -89,6 +82,23 @@ export class CatalogStore {
     if (collection === undefined) {
       throw new RangeError(`No category or list has collectionId "${collectionId}"`);
     }
+    return collection;
+  }
+
+  /** An unchanged list keeps its store, so that saving one list recomputes no other. */
+  private getListCollection(list: CustomList, order: number): CollectionStore {
+    const cachedCollection = this.collectionsByList.get(list);
+    if (cachedCollection?.content.order === order) return cachedCollection;
+
+    const collection = this.createCollection({
+      id: list.id,
+      kind: 'list',
+      name: list.name,
+      order,
+      iconAsset: null,
+      levels: list.words.map(createCustomLevel),
+    });
+    this.collectionsByList.set(list, collection);
     return collection;
   }
 
