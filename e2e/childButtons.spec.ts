@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 import { dragTouch } from './support/dragTouch';
 import { openApp } from './support/openApp';
@@ -15,7 +15,7 @@ async function getButtonCenter(page: Page, name: RegExp): Promise<{ x: number; y
   return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
 }
 
-function getAlphabetHeading(page: Page) {
+function getAlphabetHeading(page: Page): Locator {
   return page.getByRole('heading', { name: 'Alphabet' });
 }
 

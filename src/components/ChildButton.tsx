@@ -1,5 +1,5 @@
 import type { Icon } from 'phosphor-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ChildPressable } from './ChildPressable';
@@ -25,7 +25,7 @@ interface ChildButtonProps {
   readonly isPointedAt?: boolean;
 }
 
-export function ChildButton({
+export const ChildButton = memo(function ChildButton({
   icon: ButtonIcon,
   iconWeight = 'bold',
   accent,
@@ -54,7 +54,7 @@ export function ChildButton({
       </View>
     </ChildPressable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   content: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },

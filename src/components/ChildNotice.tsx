@@ -10,16 +10,29 @@ import { Entrance } from './Entrance';
 import { Mascot } from './mascot/Mascot';
 import { Picture } from './Picture';
 import { accents, colors, controlSizes, radii, spacing, textButtonAccent } from './theme';
+import { useDeviceSizes } from './useDeviceSizes';
 import { useSafeAreaSize } from './useSafeAreaSize';
+
+const DISC_HEIGHT_RATIO = 0.29;
 
 const phoneSizes = {
   maxWidth: 400,
   maxDisc: 220,
-  font: 25,
+  gap: spacing.xl,
+  font: 24,
+  maxTextWidth: 290,
   mascot: 140,
   button: controlSizes.childMain,
 };
-const tabletSizes = { maxWidth: 600, maxDisc: 340, font: 34, mascot: 230, button: 124 };
+const tabletSizes = {
+  maxWidth: 600,
+  maxDisc: 340,
+  gap: spacing.xxl,
+  font: 34,
+  maxTextWidth: 430,
+  mascot: 230,
+  button: 124,
+};
 
 interface ChildNoticeProps {
   readonly pictureName: string;
@@ -37,13 +50,13 @@ export function ChildNotice({
   isSpeaking,
   button,
 }: ChildNoticeProps): ReactElement {
-  const { height, isTablet } = useSafeAreaSize();
-  const sizes = isTablet ? tabletSizes : phoneSizes;
-  const discSize = Math.min(sizes.maxDisc, height * 0.32);
+  const { height } = useSafeAreaSize();
+  const sizes = useDeviceSizes(phoneSizes, tabletSizes);
+  const discSize = Math.min(sizes.maxDisc, height * DISC_HEIGHT_RATIO);
   return (
     <View style={[styles.notice, { maxWidth: sizes.maxWidth }]}>
       <Entrance style={styles.cardArea}>
-        <ChildCard style={styles.card}>
+        <ChildCard style={{ gap: sizes.gap, paddingVertical: sizes.gap }}>
           <View style={[styles.disc, { width: discSize, height: discSize }]}>
             <Picture name={pictureName} size={discSize * 0.72} />
             {BadgeIcon && (
@@ -56,7 +69,11 @@ export function ChildNotice({
               </Badge>
             )}
           </View>
-          <ChildText role="alert" fontSize={sizes.font} style={styles.message}>
+          <ChildText
+            role="alert"
+            fontSize={sizes.font}
+            style={[styles.message, { maxWidth: sizes.maxTextWidth }]}
+          >
             {message}
           </ChildText>
         </ChildCard>
@@ -79,7 +96,6 @@ export function ChildNotice({
 const styles = StyleSheet.create({
   notice: { flex: 1, width: '100%', alignSelf: 'center', paddingHorizontal: spacing.lg },
   cardArea: { flexGrow: 3, justifyContent: 'center' },
-  card: { gap: spacing.xl, paddingVertical: spacing.xxl, paddingHorizontal: spacing.xl },
   disc: {
     alignItems: 'center',
     justifyContent: 'center',

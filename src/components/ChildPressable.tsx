@@ -80,7 +80,8 @@ export function ChildPressable({
         aria-selected={isSelected}
         accessibilityActions={accessibilityActions}
         onAccessibilityAction={() => onPress()}
-        style={[{ width, height }, isPointedAt && styles.aboveSiblings]}
+        // A zIndex for the hand would reinsert the native view during the touch that hides the hand.
+        style={{ width, height }}
       >
         <View
           style={[
@@ -101,7 +102,6 @@ export function ChildPressable({
 }
 
 const styles = StyleSheet.create({
-  aboveSiblings: { zIndex: 1 },
   edge: {
     position: 'absolute',
     top: BUTTON_EDGE_HEIGHT,

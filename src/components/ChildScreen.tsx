@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Ground } from './scenery/Ground';
+import { Ground, type LandmarkArea } from './scenery/Ground';
 import { sceneries, type SceneryName } from './scenery/sceneries';
 import { Sky } from './scenery/Sky';
 
@@ -14,6 +14,9 @@ interface ChildScreenProps {
   readonly groundHeight?: number;
   /** Draws the ground over `children`, so that a list scrolls out from behind the hills. */
   readonly isGroundInFront?: boolean;
+  /** Keeps the landmarks out from behind the mascot and the buttons. `none` leaves bare hills. */
+  readonly landmarkArea?: LandmarkArea;
+  readonly hasSkyItems?: boolean;
   readonly children: ReactNode;
 }
 
@@ -22,17 +25,24 @@ export function ChildScreen({
   scenery,
   groundHeight,
   isGroundInFront = false,
+  landmarkArea = 'full',
+  hasSkyItems = true,
   children,
 }: ChildScreenProps): ReactElement {
   const { height } = useWindowDimensions();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const horizonY = height - bottom - (groundHeight ?? height * DEFAULT_GROUND_HEIGHT_RATIO);
   const ground = (
-    <Ground scenery={sceneries[scenery]} horizonY={horizonY} isInFront={isGroundInFront} />
+    <Ground
+      scenery={sceneries[scenery]}
+      horizonY={horizonY}
+      isInFront={isGroundInFront}
+      landmarkArea={landmarkArea}
+    />
   );
   return (
     <View style={styles.screen}>
-      <Sky scenery={sceneries[scenery]} horizonY={horizonY} />
+      <Sky scenery={sceneries[scenery]} horizonY={horizonY} hasItems={hasSkyItems} />
       {!isGroundInFront && ground}
       <View style={[styles.safeArea, { top, right, bottom, left }]}>{children}</View>
       {isGroundInFront && ground}

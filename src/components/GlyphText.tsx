@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
-import Svg, { Path } from 'react-native-svg';
+import { memo, type ReactElement } from 'react';
+import Svg from 'react-native-svg';
 
-import { getGlyph, RULED_LINES } from '../domain/ink/glyphTable';
+import { RULED_LINES } from '../domain/ink/glyphTable';
 
+import { GlyphPath } from './GlyphPath';
 import { layOutGlyphText } from './layOutGlyphText';
 import { colors } from './theme';
 
@@ -25,7 +26,7 @@ interface GlyphTextProps {
 }
 
 /** Draws `text` in the letter forms that the child writes, as large as the limits allow. */
-export function GlyphText({
+export const GlyphText = memo(function GlyphText({
   text,
   maxWidth,
   maxHeight,
@@ -47,17 +48,14 @@ export function GlyphText({
       viewBox={`${-MARGIN} ${-MARGIN} ${width} ${height}`}
     >
       {layout.glyphs.map(({ character, index, x, y }) => (
-        <Path
+        <GlyphPath
           key={index}
-          d={getGlyph(character).strokePaths.join('')}
+          character={character}
           transform={`translate(${x} ${y})`}
-          fill="none"
           stroke={characterColors?.[index] ?? color}
           strokeWidth={strokeWidth}
-          strokeLinecap="round"
-          strokeLinejoin="round"
         />
       ))}
     </Svg>
   );
-}
+});

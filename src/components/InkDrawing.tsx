@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import Svg, { Path } from 'react-native-svg';
+import Svg from 'react-native-svg';
 
 import { getInkBounds } from '../domain/ink/geometry/getInkBounds';
 import type { Stroke } from '../domain/ink/stroke';
 
 import { formatInkPath } from './formatInkPath';
+import { StrokePath } from './StrokePath';
 import { colors } from './theme';
 
 /** In glyph units. */
@@ -27,14 +28,7 @@ export function InkDrawing({ strokes, width, height }: InkDrawingProps): ReactEl
   ].join(' ');
   return (
     <Svg width={width} height={height} viewBox={viewBox}>
-      <Path
-        d={formatInkPath(strokes)}
-        fill="none"
-        stroke={colors.ink}
-        strokeWidth={STROKE_WIDTH}
-        strokeLinecap="round"
-        strokeLinejoin="round"
-      />
+      <StrokePath d={formatInkPath(strokes)} stroke={colors.ink} strokeWidth={STROKE_WIDTH} />
     </Svg>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import type { Level } from '../domain/levels/level';
 
@@ -13,7 +13,10 @@ interface LevelPictureProps {
 }
 
 /** The square picture of a level of any kind. */
-export function LevelPicture({ level, size }: LevelPictureProps): ReactElement {
+export const LevelPicture = memo(function LevelPicture({
+  level,
+  size,
+}: LevelPictureProps): ReactElement {
   switch (level.kind) {
     case 'color':
       return <PaintBlot color={level.pictureAsset} size={size} />;
@@ -24,4 +27,4 @@ export function LevelPicture({ level, size }: LevelPictureProps): ReactElement {
     case 'word':
       return <Picture name={level.pictureAsset} size={size} />;
   }
-}
+});

@@ -1,6 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useContext } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import Animated, { type CSSAnimationKeyframes, useReducedMotion } from 'react-native-reanimated';
+
+import { ScreenVisibilityContext } from './ScreenVisibilityContext';
 
 interface LoopAnimationProps {
   readonly keyframes: CSSAnimationKeyframes;
@@ -21,12 +23,13 @@ export function LoopAnimation({
   children,
 }: LoopAnimationProps): ReactElement {
   const isMotionReduced = useReducedMotion();
+  const isScreenVisible = useContext(ScreenVisibilityContext);
   return (
     <Animated.View
       style={[
         style,
         {
-          animationName: isPlaying && !isMotionReduced ? keyframes : 'none',
+          animationName: isPlaying && isScreenVisible && !isMotionReduced ? keyframes : 'none',
           animationDuration: durationMs,
           animationTimingFunction: easing,
           animationIterationCount: 'infinite',

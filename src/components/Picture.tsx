@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { getPicture } from '../content/pictures';
 
@@ -9,7 +9,7 @@ interface PictureProps {
 }
 
 /** A square bundled picture. It is decorative: the control or card around it has the label. */
-export function Picture({ name, size }: PictureProps): ReactElement {
+export const Picture = memo(function Picture({ name, size }: PictureProps): ReactElement {
   return (
     <Image
       source={getPicture(name)}
@@ -19,4 +19,4 @@ export function Picture({ name, size }: PictureProps): ReactElement {
       style={{ width: size, height: size }}
     />
   );
-}
+});

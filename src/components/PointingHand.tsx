@@ -5,10 +5,12 @@ import type { CSSAnimationKeyframes } from 'react-native-reanimated';
 import { Entrance } from './Entrance';
 import { LoopAnimation } from './LoopAnimation';
 import { Picture } from './Picture';
-import { useSafeAreaSize } from './useSafeAreaSize';
+import { useDeviceSizes } from './useDeviceSizes';
 
-const HAND_SIZES = { phone: 62, tablet: 92 };
 const TAP_DURATION_MS = 1000;
+
+const phoneSizes = { hand: 62 };
+const tabletSizes = { hand: 92 };
 
 const tap: CSSAnimationKeyframes = {
   '0%': { transform: [{ translateY: 10 }, { scale: 1.05 }] },
@@ -18,7 +20,7 @@ const tap: CSSAnimationKeyframes = {
 
 /** A hand that taps its parent view just below the center. It takes no touches. */
 export function PointingHand(): ReactElement {
-  const size = useSafeAreaSize().isTablet ? HAND_SIZES.tablet : HAND_SIZES.phone;
+  const size = useDeviceSizes(phoneSizes, tabletSizes).hand;
   return (
     <View testID="pointing-hand" style={[styles.hand, { width: size, height: size }]}>
       <Entrance>

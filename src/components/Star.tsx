@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import Svg from 'react-native-svg';
 
 import { STAR_SIDE, StarShape } from './StarShape';
@@ -8,10 +8,10 @@ interface StarProps {
   readonly isEarned?: boolean;
 }
 
-export function Star({ size, isEarned = true }: StarProps): ReactElement {
+export const Star = memo(function Star({ size, isEarned = true }: StarProps): ReactElement {
   return (
     <Svg width={size} height={size} viewBox={`0 0 ${STAR_SIDE} ${STAR_SIDE}`}>
       <StarShape isEarned={isEarned} />
     </Svg>
   );
-}
+});

@@ -4,10 +4,12 @@ import { getGlyph, RULED_LINES } from '../domain/ink/glyphTable';
 const LETTER_GAP = 10;
 const SPACE_WIDTH = 36;
 const LINE_GAP = 24;
-/** Pads a glyph that is a single stem, so that 11 and ll read as two characters. */
-const MIN_GLYPH_WIDTH = 12;
+/** Pads a glyph that is a single stem, so that ll and 11 read as two characters. */
+const MIN_LETTER_WIDTH = 12;
+const MIN_DIGIT_WIDTH = 28;
 
 const DESCENDER_PATTERN = /[gjpqy]/;
+const DIGIT_PATTERN = /\d/;
 
 interface PositionedGlyph {
   readonly character: string;
@@ -57,7 +59,8 @@ function layOutLine(line: string, startIndex: number, strokeWidth: number): Glyp
       cursorX += SPACE_WIDTH;
     } else {
       const { width } = getGlyph(character);
-      const boxWidth = Math.max(width, MIN_GLYPH_WIDTH) + strokeWidth;
+      const minWidth = DIGIT_PATTERN.test(character) ? MIN_DIGIT_WIDTH : MIN_LETTER_WIDTH;
+      const boxWidth = Math.max(width, minWidth) + strokeWidth;
       glyphs.push({
         character,
         index: startIndex + offset,

@@ -18,4 +18,4 @@ export const pulsing = {
   },
 };
 
-export const fadeIn: CSSAnimationKeyframes = { from: { opacity: 0 }, to: { opacity: 1 } };
+export const fadeIn: CSSAnimationKeyframes = { from: { opacity: 0 } };

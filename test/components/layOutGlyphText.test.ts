@@ -10,6 +10,10 @@ function countLines(text: string, aspectRatio: number): number {
   return new Set(glyphs.map(({ y }) => y)).size;
 }
 
+function getGlyphOffsets(text: string): number[] {
+  return layOutGlyphText(text, STROKE_WIDTH, WIDE_RATIO).glyphs.map(({ x }) => x);
+}
+
 test('keeps two words on one line in a wide box', () => {
   expect(countLines('Mary Jane', WIDE_RATIO)).toBe(1);
 });
@@ -29,11 +33,15 @@ test('indexes wrapped glyphs by their position in the text', () => {
 });
 
 test('leaves a gap between the strokes of adjacent glyphs', () => {
-  const [firstX = 0, secondX = 0] = layOutGlyphText('Hi', STROKE_WIDTH, WIDE_RATIO).glyphs.map(
-    ({ x }) => x,
-  );
+  const [firstX = 0, secondX = 0] = getGlyphOffsets('Hi');
 
   expect(secondX - firstX).toBeGreaterThan(getGlyph('H').width + STROKE_WIDTH);
+});
+
+test('leaves more than 2.5 stroke widths clear between the stems of 11', () => {
+  const [firstX = 0, secondX = 0] = getGlyphOffsets('11');
+
+  expect(secondX - firstX - STROKE_WIDTH).toBeGreaterThan(2.5 * STROKE_WIDTH);
 });
 
 test('adds height for a descender', () => {

@@ -57,6 +57,15 @@ test('points at the first level when every playable level is finished', async ()
   expect(getPointedLabels()).toEqual(['A, 3 stars']);
 });
 
+test('does not render the grid again for the idle prompt and its speech', async () => {
+  await openAlphabet(2);
+  const renderList = jest.spyOn(FlatList.prototype, 'render');
+
+  await advanceTime(9000);
+
+  expect(renderList).not.toHaveBeenCalled();
+});
+
 test('returns to Home', async () => {
   await openAlphabet(0);
 

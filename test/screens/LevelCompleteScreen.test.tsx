@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { StatusBar } from 'react-native';
 
 import { advanceTime } from '../support/app/advanceTime';
 import type { DeviceOptions } from '../support/app/createDevice';
@@ -73,6 +74,12 @@ test('does not celebrate a finished category again', async () => {
   await completeLetter('Z', { isOwned: true, progress: buildCategoryProgress('alphabet') });
 
   expect(screen.queryByText('You finished them all!')).toBeNull();
+});
+
+test('lightens the status bar over the dark sky', async () => {
+  await completeLetter('A');
+
+  expect(screen.UNSAFE_getAllByType(StatusBar).at(-1)?.props.barStyle).toBe('light-content');
 });
 
 test('points at Next level when the child gives no input', async () => {

@@ -1,6 +1,6 @@
 import { ArrowLeftIcon } from 'phosphor-react-native/src/icons/ArrowLeft';
 import { HouseIcon } from 'phosphor-react-native/src/icons/House';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { childStrings, getStarCountLabel } from '../../content/strings/childStrings';
@@ -8,12 +8,26 @@ import { ChildButton } from '../ChildButton';
 import { ChildText } from '../ChildText';
 import { StarTotal } from '../StarTotal';
 import { colors, controlSizes, radii, spacing } from '../theme';
-import { useSafeAreaSize } from '../useSafeAreaSize';
+import { useDeviceSizes } from '../useDeviceSizes';
 
 const MAX_SHORT_TITLE_LENGTH = 9;
 
-const phoneSizes = { button: controlSizes.child, shortTitle: 29, longTitle: 20, total: 20 };
-const tabletSizes = { button: 88, shortTitle: 46, longTitle: 34, total: 30 };
+const phoneSizes = {
+  button: controlSizes.child,
+  shortTitle: 29,
+  longTitle: 20,
+  total: 20,
+  gap: spacing.md,
+  padding: spacing.lg,
+};
+const tabletSizes = {
+  button: 88,
+  shortTitle: 46,
+  longTitle: 34,
+  total: 30,
+  gap: spacing.xl,
+  padding: spacing.xxl,
+};
 
 interface GridHeaderProps {
   readonly title: string;
@@ -23,17 +37,16 @@ interface GridHeaderProps {
   readonly onBack: () => void;
 }
 
-export function GridHeader({
+export const GridHeader = memo(function GridHeader({
   title,
   starCount,
   isBackToHome,
   onBack,
 }: GridHeaderProps): ReactElement {
-  const { isTablet } = useSafeAreaSize();
-  const sizes = isTablet ? tabletSizes : phoneSizes;
+  const sizes = useDeviceSizes(phoneSizes, tabletSizes);
   const titleSize = title.length > MAX_SHORT_TITLE_LENGTH ? sizes.longTitle : sizes.shortTitle;
   return (
-    <View style={[styles.header, isTablet && styles.tabletHeader]}>
+    <View style={[styles.header, { gap: sizes.gap, paddingHorizontal: sizes.padding }]}>
       <ChildButton
         accessibilityLabel={isBackToHome ? childStrings.home : childStrings.back}
         icon={isBackToHome ? HouseIcon : ArrowLeftIcon}
@@ -49,17 +62,14 @@ export function GridHeader({
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
   },
-  tabletHeader: { gap: spacing.xl, paddingHorizontal: spacing.xxl },
   title: { flex: 1 },
   total: {
     paddingVertical: spacing.sm,

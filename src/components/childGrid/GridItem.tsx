@@ -3,12 +3,14 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 import type { CSSAnimationKeyframes } from 'react-native-reanimated';
 
 import { ChildPressable } from '../ChildPressable';
+import { Entrance } from '../Entrance';
 import { LoopAnimation } from '../LoopAnimation';
 import { accents, BUTTON_EDGE_HEIGHT, colors } from '../theme';
 
 const RING_WIDTH = 6;
 const HALO_WIDTH = 12;
 const GLOW_DURATION_MS = 1600;
+const MAX_STAGGER_INDEX = 12;
 
 const glow: CSSAnimationKeyframes = {
   '0%': { opacity: 1 },
@@ -16,15 +18,20 @@ const glow: CSSAnimationKeyframes = {
   '100%': { opacity: 1 },
 };
 
-interface GridItemProps extends Omit<
-  ComponentProps<typeof ChildPressable>,
-  'isInScrollView' | 'isSelected'
-> {
+export interface GridCell {
+  readonly index: number;
+  readonly width: number;
+  readonly height: number;
+}
+
+interface GridItemProps
+  extends GridCell, Omit<ComponentProps<typeof ChildPressable>, 'isInScrollView' | 'isSelected'> {
   /** Marks the item as the one to play next. */
   readonly isHighlighted: boolean;
 }
 
 export function GridItem({
+  index,
   isHighlighted,
   edgeColor,
   ...pressableProps
@@ -37,7 +44,7 @@ export function GridItem({
     borderRadius: pressableProps.borderRadius + outlineWidth,
   });
   return (
-    <View>
+    <Entrance staggerIndex={Math.min(index, MAX_STAGGER_INDEX)}>
       {isHighlighted && (
         <>
           <LoopAnimation
@@ -54,7 +61,7 @@ export function GridItem({
         isSelected={isHighlighted}
         isInScrollView
       />
-    </View>
+    </Entrance>
   );
 }
 

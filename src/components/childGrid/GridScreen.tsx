@@ -2,25 +2,26 @@ import { type ReactElement, useCallback, useEffect, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { ChildScreen } from '../ChildScreen';
-import { Entrance } from '../Entrance';
 import type { SceneryName } from '../scenery/sceneries';
+import { ScreenVisibilityContext } from '../ScreenVisibilityContext';
 import { useSafeAreaSize } from '../useSafeAreaSize';
 
 import { getGridLayout, GRID_TOP_PADDING, type GridItemShape } from './getGridLayout';
+import type { GridCell } from './GridItem';
 import { GridMascot } from './GridMascot';
-
-const MAX_STAGGER_INDEX = 12;
 
 interface GridScreenProps<Item> {
   readonly scenery: SceneryName;
   readonly header: ReactElement;
   readonly items: readonly Item[];
   readonly itemShape: GridItemShape;
-  /** The item to scroll into view. Without one the scroll position stays. */
+  /** The item to scroll into view whenever the screen becomes visible. */
   readonly focusedItem: Item | undefined;
-  readonly isSpeaking: boolean;
+  /** False while the screen stays mounted under another. */
+  readonly isVisible: boolean;
   readonly getItemKey: (item: Item) => string;
-  readonly renderItem: (item: Item, size: { width: number; height: number }) => ReactElement;
+  readonly renderItem: (item: Item, cell: GridCell) => ReactElement;
+  readonly renderMascot: (size: number) => ReactElement;
 }
 
 /** A child screen whose virtualized grid scrolls out from behind the hills. */
@@ -30,9 +31,10 @@ export function GridScreen<Item>({
   items,
   itemShape,
   focusedItem,
-  isSpeaking,
+  isVisible,
   getItemKey,
   renderItem,
+  renderMascot,
 }: GridScreenProps<Item>): ReactElement {
   const layout = getGridLayout(itemShape, items.length, useSafeAreaSize());
   const { columnCount, columnWidth, rowHeight, groundHeight } = layout;
@@ -41,15 +43,15 @@ export function GridScreen<Item>({
 
   // The focused item goes in the second row, so that the child sees what came before it.
   const scrollToFocusedItem = useCallback(() => {
-    if (focusedIndex < 0) return;
+    if (!isVisible || focusedIndex < 0) return;
     const topRowIndex = Math.max(0, Math.floor(focusedIndex / columnCount) - 1);
     listRef.current?.scrollToOffset({ offset: topRowIndex * rowHeight, animated: false });
-  }, [columnCount, focusedIndex, rowHeight]);
+  }, [columnCount, focusedIndex, isVisible, rowHeight]);
 
   useEffect(scrollToFocusedItem, [scrollToFocusedItem]);
 
   return (
-    <>
+    <ScreenVisibilityContext value={isVisible}>
       <ChildScreen scenery={scenery} groundHeight={groundHeight} isGroundInFront>
         <View style={{ height: layout.headerHeight }}>{header}</View>
         <FlatList
@@ -65,12 +67,9 @@ export function GridScreen<Item>({
             offset: index * rowHeight,
           })}
           renderItem={({ item, index }) => (
-            <Entrance
-              staggerIndex={Math.min(index, MAX_STAGGER_INDEX)}
-              style={[styles.cell, { width: columnWidth, height: rowHeight }]}
-            >
-              {renderItem(item, layout.itemSize)}
-            </Entrance>
+            <View style={[styles.cell, { width: columnWidth, height: rowHeight }]}>
+              {renderItem(item, { ...layout.itemSize, index })}
+            </View>
           )}
           windowSize={3}
           showsVerticalScrollIndicator={false}
@@ -79,8 +78,8 @@ export function GridScreen<Item>({
           contentContainerStyle={[styles.content, { paddingBottom: layout.landmarkHeight }]}
         />
       </ChildScreen>
-      <GridMascot groundHeight={groundHeight} isSpeaking={isSpeaking} />
-    </>
+      <GridMascot groundHeight={groundHeight} renderMascot={renderMascot} />
+    </ScreenVisibilityContext>
   );
 }
 

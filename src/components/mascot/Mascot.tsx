@@ -1,18 +1,19 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
-import { Ellipse, Rect } from 'react-native-svg';
 
 import { Entrance } from '../Entrance';
 import { LoopAnimation } from '../LoopAnimation';
 
-import { MascotBeak } from './MascotBeak';
 import { MascotBody } from './MascotBody';
 import { MascotCrayon } from './MascotCrayon';
 import { MascotEyes } from './MascotEyes';
-import { MascotLayer } from './MascotLayer';
+import { MascotFeet } from './MascotFeet';
+import { MascotLowerBeak } from './MascotLowerBeak';
 import { breathing, jumping } from './mascotMotion';
 import { type MascotPose, mascotPoses } from './mascotPoses';
+import { MascotShadow } from './MascotShadow';
+import { MascotUpperBeak } from './MascotUpperBeak';
 import { MascotWing } from './MascotWing';
 import { usePoseTransition } from './usePoseTransition';
 
@@ -20,7 +21,8 @@ const DRAWING_WIDTH = 240;
 const DRAWING_HEIGHT = 210;
 
 interface MascotProps {
-  readonly pose: MascotPose;
+  /** By default the mascot gestures while it speaks, and is idle otherwise. */
+  readonly pose?: MascotPose;
   /** Moves the beak, in any pose. */
   readonly isSpeaking?: boolean;
   /** The width in dp. The height is 7/8 of it. */
@@ -29,8 +31,8 @@ interface MascotProps {
 
 /** Pip the parrot. */
 export const Mascot = memo(function Mascot({
-  pose,
   isSpeaking = false,
+  pose = isSpeaking ? 'speaking' : 'idle',
   size,
 }: MascotProps): ReactElement {
   const poseTransition = usePoseTransition();
@@ -39,14 +41,9 @@ export const Mascot = memo(function Mascot({
   const isCheering = pose === 'cheering';
   return (
     <View aria-hidden style={[styles.mascot, { width: size, height: DRAWING_HEIGHT * scale }]}>
-      <MascotLayer bounds={[66, 193, 108, 16]} scale={scale}>
-        <Ellipse cx={120} cy={201} rx={52} ry={7} fill="#2B2350" fillOpacity={0.13} />
-      </MascotLayer>
+      <MascotShadow scale={scale} />
       <LoopAnimation {...jumping} isPlaying={isCheering} style={styles.group}>
-        <MascotLayer bounds={[84, 184, 72, 18]} scale={scale}>
-          <Rect x={86} y={186} width={28} height={15} rx={7.5} fill="#F7902F" />
-          <Rect x={126} y={186} width={28} height={15} rx={7.5} fill="#F7902F" />
-        </MascotLayer>
+        <MascotFeet scale={scale} />
         <Animated.View
           style={[styles.group, poseTransition, { transform: [{ rotate: `${tilt}deg` }] }]}
         >
@@ -66,11 +63,12 @@ export const Mascot = memo(function Mascot({
             </View>
             <MascotBody scale={scale} />
             <MascotEyes scale={scale} gaze={gaze} isSmiling={isCheering} />
-            <MascotBeak
+            <MascotLowerBeak
               scale={scale}
               isOpen={isSpeaking || isCheering || pose === 'speaking'}
               isMoving={isSpeaking}
             />
+            <MascotUpperBeak scale={scale} />
           </LoopAnimation>
         </Animated.View>
       </LoopAnimation>

@@ -1,4 +1,4 @@
-import { type ReactElement, useId } from 'react';
+import { memo, type ReactElement, useId } from 'react';
 import { Defs, Ellipse, Path, RadialGradient, Stop } from 'react-native-svg';
 
 import { VerticalGradient } from '../VerticalGradient';
@@ -6,7 +6,11 @@ import { VerticalGradient } from '../VerticalGradient';
 import { MascotLayer } from './MascotLayer';
 
 /** The crest, the body, the belly, the eye patches and the cheeks. */
-export function MascotBody({ scale }: { readonly scale: number }): ReactElement {
+export const MascotBody = memo(function MascotBody({
+  scale,
+}: {
+  readonly scale: number;
+}): ReactElement {
   const bodyGradientId = useId();
   const bellyGradientId = useId();
   return (
@@ -43,4 +47,4 @@ export function MascotBody({ scale }: { readonly scale: number }): ReactElement 
       <Ellipse cx={158} cy={120} rx={9} ry={6} fill="#FF8FA3" fillOpacity={0.75} />
     </MascotLayer>
   );
-}
+});

@@ -1,11 +1,15 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { G, Path, Rect } from 'react-native-svg';
 
 import { MascotLayer } from './MascotLayer';
 
 const CRAYON_COLOR = '#7C5CFA';
 
-export function MascotCrayon({ scale }: { readonly scale: number }): ReactElement {
+export const MascotCrayon = memo(function MascotCrayon({
+  scale,
+}: {
+  readonly scale: number;
+}): ReactElement {
   return (
     <MascotLayer bounds={[198, 78, 38, 82]} scale={scale}>
       <G transform="translate(216 128) rotate(14)" fill={CRAYON_COLOR}>
@@ -20,4 +24,4 @@ export function MascotCrayon({ scale }: { readonly scale: number }): ReactElemen
       </G>
     </MascotLayer>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Circle, Ellipse, G, Path } from 'react-native-svg';
 
 import { MascotLayer } from './MascotLayer';
@@ -13,7 +13,11 @@ interface MascotEyesProps {
   readonly isSmiling: boolean;
 }
 
-export function MascotEyes({ scale, gaze, isSmiling }: MascotEyesProps): ReactElement {
+export const MascotEyes = memo(function MascotEyes({
+  scale,
+  gaze,
+  isSmiling,
+}: MascotEyesProps): ReactElement {
   return (
     <MascotLayer
       bounds={[80, 84, 80, 32]}
@@ -40,4 +44,4 @@ export function MascotEyes({ scale, gaze, isSmiling }: MascotEyesProps): ReactEl
       )}
     </MascotLayer>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { type ReactElement, useId } from 'react';
+import { memo, type ReactElement, useId } from 'react';
 import { Path } from 'react-native-svg';
 
 import { VerticalGradient } from '../VerticalGradient';
@@ -13,7 +13,11 @@ interface MascotWingProps {
 }
 
 /** The left wing, which rotates about the shoulder. The right wing is its mirror image. */
-export function MascotWing({ scale, angle, isWaving }: MascotWingProps): ReactElement {
+export const MascotWing = memo(function MascotWing({
+  scale,
+  angle,
+  isWaving,
+}: MascotWingProps): ReactElement {
   const gradientId = useId();
   return (
     <MascotLayer
@@ -31,4 +35,4 @@ export function MascotWing({ scale, angle, isWaving }: MascotWingProps): ReactEl
       />
     </MascotLayer>
   );
-}
+});

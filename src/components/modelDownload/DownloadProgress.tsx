@@ -6,9 +6,13 @@ import { ChildText } from '../ChildText';
 import { Entrance } from '../Entrance';
 import { Mascot } from '../mascot/Mascot';
 import { spacing } from '../theme';
+import { useDeviceSizes } from '../useDeviceSizes';
 import { useSafeAreaSize } from '../useSafeAreaSize';
 
 import { DownloadRing } from './DownloadRing';
+
+const phoneFontSizes = { title: 40, message: 21 };
+const tabletFontSizes = { title: 60, message: 30 };
 
 interface DownloadProgressProps {
   readonly title?: string;
@@ -21,7 +25,8 @@ export function DownloadProgress({
   progress,
   isSpeaking,
 }: DownloadProgressProps): ReactElement {
-  const { width, height, isTablet } = useSafeAreaSize();
+  const { width, height } = useSafeAreaSize();
+  const fontSizes = useDeviceSizes(phoneFontSizes, tabletFontSizes);
   const ringSize = Math.min(width * 0.68, height * 0.42);
   return (
     <Entrance style={[styles.content, { paddingBottom: height * 0.18 }]}>
@@ -33,11 +38,11 @@ export function DownloadProgress({
         />
       </DownloadRing>
       {title !== undefined && (
-        <ChildText role="heading" fontSize={isTablet ? 60 : 40} style={styles.title}>
+        <ChildText role="heading" fontSize={fontSizes.title} style={styles.title}>
           {title}
         </ChildText>
       )}
-      <ChildText fontSize={isTablet ? 30 : 21}>{childStrings.download.inProgress}</ChildText>
+      <ChildText fontSize={fontSizes.message}>{childStrings.download.inProgress}</ChildText>
     </Entrance>
   );
 }

@@ -19,7 +19,7 @@ export const meadowFlowers: readonly SceneryItem[] = [
   { shape: <Flower color={palette.lightPink} />, x: 0.95, y: 76, scale: 0.7 },
   { shape: grassTuft, x: 0.17, y: 96 },
   { shape: grassTuft, x: 0.84, y: 98 },
-  { shape: <Flower color={palette.lightPink} />, x: 0.93, y: 158 },
+  { shape: <Flower color={palette.lightPink} />, x: 0.95, y: 196 },
   { shape: <Flower />, x: 0.07, y: 172 },
   { shape: grassTuft, x: 0.34, y: 186 },
   { shape: <Flower />, x: 0.86, y: 184 },

@@ -8,7 +8,7 @@ export interface SceneryItem {
   /** In the sky, a fraction of the sky's height. On the ground, scenery units below the horizon. */
   readonly y: number;
   readonly scale?: number;
-  /** Leaves the item out on a phone, where it would cover its neighbors. */
+  /** Leaves the item out on a phone, where it would crowd its neighbors or the content. */
   readonly isTabletOnly?: boolean;
 }
 
@@ -16,6 +16,8 @@ export interface SceneryItem {
 export interface SceneryDefinition {
   readonly skyColors: readonly [top: string, bottom: string];
   readonly hillColors?: readonly [far: string, middle: string, near: string];
+  /** A shape for a free corner of the header, in an 80x80 square centered on the origin. */
+  readonly emblem?: ReactElement;
   readonly skyItems: readonly SceneryItem[];
   readonly groundItems: readonly SceneryItem[];
 }

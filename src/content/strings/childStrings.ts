@@ -1,3 +1,5 @@
+import { formatCount } from './formatCount';
+
 /** Displayed text and accessibility labels of the child screens other than Level Play. */
 export const childStrings = {
   home: 'Home',
@@ -27,7 +29,7 @@ export interface TileStatus {
 }
 
 export function getStarCountLabel(starCount: number): string {
-  return starCount === 1 ? '1 star' : `${starCount} stars`;
+  return formatCount(starCount, 'star');
 }
 
 /** Labels the tile of a category, a list or a level: "dog, 2 stars" or "Q, locked". */

@@ -1,10 +1,11 @@
-import { observer } from 'mobx-react-lite';
+import { Observer, observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 
 import type { GridItemShape } from '../../components/childGrid/getGridLayout';
 import { GridHeader } from '../../components/childGrid/GridHeader';
 import { GridScreen } from '../../components/childGrid/GridScreen';
 import { getCollectionTheme } from '../../components/getCollectionTheme';
+import { Mascot } from '../../components/mascot/Mascot';
 import type { LevelCollection } from '../../domain/levels/levelCollection';
 import type { CollectionStore } from '../../stores/CollectionStore';
 import { useStores } from '../../stores/useStores';
@@ -21,13 +22,10 @@ interface CategoryScreenProps {
 export const CategoryScreen = observer(function CategoryScreen({
   collection,
 }: CategoryScreenProps): ReactElement {
-  const { idlePrompt, navigation, voice } = useStores();
+  const { navigation, voice } = useStores();
   const { content, firstUnfinishedLevel, playableLevels, starCount } = collection;
-
-  // The screen stays mounted under a level, and scrolls when the child comes back.
+  const suggestedLevel = firstUnfinishedLevel ?? playableLevels[0];
   const isVisible = navigation.currentRoute?.name === 'Category';
-  const suggestedLevel = isVisible ? (firstUnfinishedLevel ?? playableLevels[0]) : undefined;
-  const pointedLevel = isVisible && idlePrompt.isHandVisible ? suggestedLevel : undefined;
 
   return (
     <GridScreen
@@ -43,16 +41,21 @@ export const CategoryScreen = observer(function CategoryScreen({
       itemShape={getItemShape(content)}
       items={content.levels}
       focusedItem={suggestedLevel}
-      isSpeaking={isVisible && voice.isSpeaking}
+      isVisible={isVisible}
       getItemKey={(level) => level.id}
-      renderItem={(level, size) => (
+      renderItem={(level, cell) => (
         <LevelBubble
           level={level}
-          {...size}
+          {...cell}
           isLocked={!playableLevels.includes(level)}
           isHighlighted={level === firstUnfinishedLevel}
-          isPointedAt={level === pointedLevel}
+          isPromptTarget={isVisible && level === suggestedLevel}
         />
+      )}
+      renderMascot={(size) => (
+        <Observer>
+          {() => <Mascot isSpeaking={isVisible && voice.isSpeaking} size={size} />}
+        </Observer>
       )}
     />
   );

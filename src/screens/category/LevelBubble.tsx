@@ -2,7 +2,8 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { GridItem } from '../../components/childGrid/GridItem';
+import { type GridCell, GridItem } from '../../components/childGrid/GridItem';
+import { getAccentByIndex } from '../../components/getAccentByIndex';
 import { getCollectionTheme } from '../../components/getCollectionTheme';
 import { LockBadge } from '../../components/LockBadge';
 import { StarRow } from '../../components/StarRow';
@@ -13,31 +14,30 @@ import { useStores } from '../../stores/useStores';
 
 import { LevelPreview } from './LevelPreview';
 
-interface LevelBubbleProps {
+interface LevelBubbleProps extends GridCell {
   readonly level: Level;
-  readonly width: number;
-  readonly height: number;
   readonly isLocked: boolean;
   readonly isHighlighted: boolean;
-  readonly isPointedAt: boolean;
+  /** The idle prompt's hand points at this item. */
+  readonly isPromptTarget: boolean;
 }
 
 export const LevelBubble = observer(function LevelBubble({
   level,
   isLocked,
+  isPromptTarget,
   ...itemProps
 }: LevelBubbleProps): ReactElement {
-  const { playFlow, progress } = useStores();
+  const { idlePrompt, playFlow, progress } = useStores();
   const { width, height } = itemProps;
   const starCount = progress.getStarCount(level.id);
-  const { accent } = getCollectionTheme(level.categoryId);
   return (
     <GridItem
       {...itemProps}
       accessibilityLabel={getTileLabel(level.word, { starCount, isLocked })}
       borderRadius={width === height ? height / 2 : radii.childCard}
-      faceColor={isLocked ? colors.lockedSurface : colors.surface}
-      edgeColor={starCount > 0 ? accent.fill : colors.surfaceEdge}
+      {...getBubbleColors(level, starCount, isLocked)}
+      isPointedAt={isPromptTarget && idlePrompt.isHandVisible}
       onPress={() => playFlow.openLevel(level)}
     >
       <View style={[styles.preview, isLocked && styles.lockedPreview]}>
@@ -53,6 +53,22 @@ export const LevelBubble = observer(function LevelBubble({
     </GridItem>
   );
 });
+
+function getBubbleColors(
+  level: Level,
+  starCount: number,
+  isLocked: boolean,
+): { faceColor: string; edgeColor: string } {
+  if (level.kind === 'custom') {
+    const { fill, border } = getAccentByIndex(level.order);
+    return { faceColor: fill, edgeColor: border };
+  }
+  const { accent } = getCollectionTheme(level.categoryId);
+  return {
+    faceColor: isLocked ? colors.lockedSurface : colors.surface,
+    edgeColor: starCount > 0 ? accent.fill : colors.surfaceEdge,
+  };
+}
 
 const styles = StyleSheet.create({
   preview: { marginBottom: spacing.xs },

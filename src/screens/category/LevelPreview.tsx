@@ -1,10 +1,15 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getAccentByIndex } from '../../components/getAccentByIndex';
 import { GlyphText } from '../../components/GlyphText';
 import { LevelPicture } from '../../components/LevelPicture';
+import { radii } from '../../components/theme';
+import { WordPlate } from '../../components/WordPlate';
 import type { Level } from '../../domain/levels/level';
+
+/** The colored face that shows around a custom word, in dp. */
+const WORD_FRAME_WIDTH = 10;
 
 interface LevelPreviewProps {
   readonly level: Level;
@@ -14,7 +19,11 @@ interface LevelPreviewProps {
 }
 
 /** The content of a level's bubble: its picture, with the text where the picture alone says too little. */
-export function LevelPreview({ level, width, height }: LevelPreviewProps): ReactElement {
+export const LevelPreview = memo(function LevelPreview({
+  level,
+  width,
+  height,
+}: LevelPreviewProps): ReactElement {
   switch (level.kind) {
     case 'letter':
     case 'number':
@@ -32,25 +41,19 @@ export function LevelPreview({ level, width, height }: LevelPreviewProps): React
       );
     case 'custom':
       return (
-        <View style={[styles.row, { width, paddingHorizontal: height * 0.13 }]}>
-          <LevelPicture level={level} size={height * 0.5} />
-          <View style={styles.word}>
-            <GlyphText
-              text={level.word}
-              maxWidth={width * 0.9 - height * 0.68}
-              maxHeight={height * 0.5}
-              maxCapitalHeight={height * 0.27}
-            />
-          </View>
-        </View>
+        <WordPlate
+          text={level.word}
+          width={width - 2 * WORD_FRAME_WIDTH}
+          height={height - 2 * WORD_FRAME_WIDTH}
+          borderRadius={radii.childCard - WORD_FRAME_WIDTH}
+        />
       );
     case 'color':
     case 'word':
       return <LevelPicture level={level} size={height * 0.68} />;
   }
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  word: { flex: 1, alignItems: 'center' },
 });

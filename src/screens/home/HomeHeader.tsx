@@ -1,9 +1,11 @@
-import { observer } from 'mobx-react-lite';
+import { Observer, observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Mascot } from '../../components/mascot/Mascot';
+import { ScreenVisibilityContext } from '../../components/ScreenVisibilityContext';
 import { controlSizes, spacing } from '../../components/theme';
+import { useDeviceSizes } from '../../components/useDeviceSizes';
 import { useSafeAreaSize } from '../../components/useSafeAreaSize';
 import { useStores } from '../../stores/useStores';
 
@@ -11,15 +13,17 @@ import { GrownUpsButton } from './GrownUpsButton';
 import { PlayButton } from './PlayButton';
 
 /** The side of the top right corner that the grown-ups button needs, with its margins. */
-const CORNER_SIZE = controlSizes.adult + spacing.md;
-const MASCOT_WIDTH_RATIO = 0.4;
+const CORNER_SIZE = controlSizes.adult + spacing.lg;
+const MASCOT_WIDTH_RATIO = 0.42;
+/** In a short header, the share of the spare height that goes below the play button. */
+const BOTTOM_MARGIN_RATIO = 0.7;
 
 const phoneSizes = {
   buttonHeight: controlSizes.childMain,
   maxButtonWidth: 196,
-  bottom: spacing.lg,
+  maxBottomMargin: spacing.xl,
 };
-const tabletSizes = { buttonHeight: 140, maxButtonWidth: 390, bottom: 40 };
+const tabletSizes = { buttonHeight: 140, maxButtonWidth: 390, maxBottomMargin: 44 };
 
 export const HomeHeader = observer(function HomeHeader({
   height,
@@ -27,28 +31,32 @@ export const HomeHeader = observer(function HomeHeader({
   readonly height: number;
 }): ReactElement {
   const { idlePrompt, navigation, playFlow, voice } = useStores();
-  const { width, isTablet } = useSafeAreaSize();
+  const { width } = useSafeAreaSize();
+  const { buttonHeight, maxButtonWidth, maxBottomMargin } = useDeviceSizes(phoneSizes, tabletSizes);
 
-  const { buttonHeight, maxButtonWidth, bottom } = isTablet ? tabletSizes : phoneSizes;
-  const isButtonBelowCorner = height - bottom - buttonHeight >= CORNER_SIZE;
+  const bottomMargin = Math.min(maxBottomMargin, (height - buttonHeight) * BOTTOM_MARGIN_RATIO);
+  const isButtonBelowCorner = height - bottomMargin - buttonHeight >= CORNER_SIZE;
   const rowWidth = isButtonBelowCorner ? width : width - CORNER_SIZE;
-  const mascotSize = Math.min(rowWidth * MASCOT_WIDTH_RATIO, height - bottom);
+  const mascotSize = Math.min(rowWidth * MASCOT_WIDTH_RATIO, height - bottomMargin);
 
   // Home stays mounted under every other screen.
   const isVisible = navigation.currentRoute?.name === 'Home';
-  const isSpeaking = isVisible && voice.isSpeaking;
 
   return (
     <View style={styles.header}>
-      <View style={[styles.row, { width: rowWidth, height, paddingBottom: bottom }]}>
-        <Mascot pose={isSpeaking ? 'speaking' : 'idle'} isSpeaking={isSpeaking} size={mascotSize} />
-        <PlayButton
-          width={Math.min(maxButtonWidth, rowWidth - mascotSize - spacing.sm)}
-          height={buttonHeight}
-          isPointedAt={isVisible && idlePrompt.isHandVisible}
-          onPress={playFlow.playSuggestedLevel}
-        />
-      </View>
+      <ScreenVisibilityContext value={isVisible}>
+        <View style={[styles.row, { width: rowWidth, height, paddingBottom: bottomMargin }]}>
+          <Observer>
+            {() => <Mascot isSpeaking={isVisible && voice.isSpeaking} size={mascotSize} />}
+          </Observer>
+          <PlayButton
+            width={Math.min(maxButtonWidth, rowWidth - mascotSize - spacing.lg)}
+            height={buttonHeight}
+            isPointedAt={isVisible && idlePrompt.isHandVisible}
+            onPress={playFlow.playSuggestedLevel}
+          />
+        </View>
+      </ScreenVisibilityContext>
       <GrownUpsButton onPress={() => navigation.openGatedScreen('ParentsCorner')} />
     </View>
   );
@@ -57,5 +65,10 @@ export const HomeHeader = observer(function HomeHeader({
 const styles = StyleSheet.create({
   // The pointing hand overhangs the tiles.
   header: { zIndex: 1 },
-  row: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'center' },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    paddingRight: spacing.lg,
+  },
 });

@@ -17,12 +17,18 @@ const HEADER_GROUND_RATIO = 0.36;
 
 export const HomeScreen = observer(function HomeScreen(): ReactElement {
   const { categories, lists } = useStores().catalog;
+  const safeAreaSize = useSafeAreaSize();
   const hasLists = lists.length > 0;
   const { margin, rowGap, headerHeight, gridHeight, tileWidth, tileHeight, firstTileWidth } =
-    getHomeLayout(categories.length + (hasLists ? 1 : 0), useSafeAreaSize());
+    getHomeLayout(categories.length + (hasLists ? 1 : 0), safeAreaSize);
 
   return (
-    <ChildScreen scenery="day" groundHeight={gridHeight + headerHeight * HEADER_GROUND_RATIO}>
+    <ChildScreen
+      scenery="day"
+      groundHeight={gridHeight + headerHeight * HEADER_GROUND_RATIO}
+      // On a phone the mascot and the play button would cover the trees.
+      landmarkArea={safeAreaSize.isTablet ? 'full' : 'none'}
+    >
       <HomeHeader height={headerHeight} />
       <View style={[styles.grid, { rowGap, paddingHorizontal: margin }]}>
         {categories.map((category, index) => {

@@ -7,7 +7,7 @@ import { LockBadge } from '../../components/LockBadge';
 import { StarTotal } from '../../components/StarTotal';
 import { type Accent, colors } from '../../components/theme';
 import { TrophyBadge } from '../../components/TrophyBadge';
-import { useSafeAreaSize } from '../../components/useSafeAreaSize';
+import { useDeviceSizes } from '../../components/useDeviceSizes';
 import { getTileLabel, type TileStatus } from '../../content/strings/childStrings';
 
 const PICTURE_SIZE_RATIO = 0.86;
@@ -34,8 +34,7 @@ export function HomeTile({
   renderPicture,
   onPress,
 }: HomeTileProps): ReactElement {
-  const { isTablet } = useSafeAreaSize();
-  const { radius, padding, caption, font, badge } = isTablet ? tabletSizes : phoneSizes;
+  const { radius, padding, caption, font, badge } = useDeviceSizes(phoneSizes, tabletSizes);
   const panelHeight = height - padding - caption;
   const panelStyle = {
     height: panelHeight,

@@ -1,5 +1,5 @@
 import { PlayIcon } from 'phosphor-react-native/src/icons/Play';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ChildPressable } from '../../components/ChildPressable';
@@ -16,7 +16,12 @@ interface PlayButtonProps {
   readonly onPress: () => void;
 }
 
-export function PlayButton({ width, height, isPointedAt, onPress }: PlayButtonProps): ReactElement {
+export const PlayButton = memo(function PlayButton({
+  width,
+  height,
+  isPointedAt,
+  onPress,
+}: PlayButtonProps): ReactElement {
   const discSize = Math.min(height * 0.68, width * 0.35);
   const fontSize = discSize * 0.43;
   return (
@@ -34,17 +39,13 @@ export function PlayButton({ width, height, isPointedAt, onPress }: PlayButtonPr
         <LoopAnimation {...pulsing} style={[styles.disc, { width: discSize, height: discSize }]}>
           <PlayIcon size={discSize * 0.56} weight="fill" color={textButtonAccent.fill} />
         </LoopAnimation>
-        <ChildText
-          fontSize={fontSize}
-          color={colors.onAccent}
-          style={[styles.text, { lineHeight: fontSize * 1.1 }]}
-        >
+        <ChildText fontSize={fontSize} color={colors.onAccent} style={styles.text}>
           {childStrings.play}
         </ChildText>
       </View>
     </ChildPressable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   content: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center' },

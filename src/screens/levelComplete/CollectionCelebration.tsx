@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { CollectionIcon } from '../../components/CollectionIcon';
 import { Entrance } from '../../components/Entrance';
 import { LoopAnimation } from '../../components/LoopAnimation';
-import { Mascot } from '../../components/mascot/Mascot';
 import { pulsing } from '../../components/motion';
 import { Picture } from '../../components/Picture';
 import { accents, colors, radii } from '../../components/theme';
 import { childStrings } from '../../content/strings/childStrings';
 import type { LevelCollection } from '../../domain/levels/levelCollection';
 
+import { CheeringMascot } from './CheeringMascot';
 import { Ribbon } from './Ribbon';
 import { Sunburst } from './Sunburst';
 
@@ -23,7 +23,6 @@ interface CollectionCelebrationProps {
   readonly collection: LevelCollection;
   /** False while the stars are still landing. */
   readonly areAwardsVisible: boolean;
-  readonly isSpeaking: boolean;
   readonly scale: number;
 }
 
@@ -31,7 +30,6 @@ interface CollectionCelebrationProps {
 export function CollectionCelebration({
   collection,
   areAwardsVisible,
-  isSpeaking,
   scale,
 }: CollectionCelebrationProps): ReactElement {
   const awardSize = AWARD_SIZE * scale;
@@ -48,7 +46,7 @@ export function CollectionCelebration({
             />
           </Entrance>
         )}
-        <Mascot pose="cheering" isSpeaking={isSpeaking} size={MASCOT_SIZE * scale} />
+        <CheeringMascot size={MASCOT_SIZE * scale} />
         {areAwardsVisible && (
           <Entrance>
             <LoopAnimation {...pulsing}>

@@ -5,7 +5,9 @@ import Animated, { type CSSAnimationProperties, useReducedMotion } from 'react-n
 import { Decoration } from '../../components/Decoration';
 import { Entrance } from '../../components/Entrance';
 
-const PIECE_COUNT = 48;
+const PIECE_COUNT = 40;
+/** The share of the screen's height that static pieces cover, which leaves the buttons clear. */
+const STATIC_HEIGHT_RATIO = 0.7;
 /** Clears the tallest status bar, in dp. */
 const START_OFFSET = 100;
 const MIN_FALL_DURATION_MS = 4800;
@@ -25,9 +27,8 @@ export const Confetti = memo(function Confetti({
     <Decoration testID="confetti">
       <Entrance style={StyleSheet.absoluteFill}>
         {Array.from({ length: PIECE_COUNT }, (_, index) => {
-          const top = getScatter(index, 2) * height * 0.7;
           const shape = {
-            top,
+            top: isMotionReduced ? getScatter(index, 2) * height * STATIC_HEIGHT_RATIO : 0,
             left: getScatter(index, 3) * width,
             width: (9 + getScatter(index, 5) * 8) * scale,
             height: 9 * scale,
@@ -35,7 +36,7 @@ export const Confetti = memo(function Confetti({
             backgroundColor: pieceColors[index % pieceColors.length],
             transform: [{ rotate: `${Math.round(getScatter(index, 7) * 180)}deg` }],
           };
-          const animation = !isMotionReduced && createFall(index, top, height);
+          const animation = !isMotionReduced && createFall(index, height);
           return <Animated.View key={index} style={[styles.piece, shape, animation]} />;
         })}
       </Entrance>
@@ -48,13 +49,14 @@ function getScatter(index: number, prime: number): number {
   return ((index + 1) * Math.sqrt(prime)) % 1;
 }
 
-function createFall(index: number, top: number, screenHeight: number): CSSAnimationProperties {
+/** The pieces share two sets of keyframes, since Reanimated compiles each distinct set on mount. */
+function createFall(index: number, screenHeight: number): CSSAnimationProperties {
   const durationMs = MIN_FALL_DURATION_MS + getScatter(index, 11) * FALL_DURATION_RANGE_MS;
   const endAngle = index % 2 === 0 ? '720deg' : '-540deg';
   return {
     animationName: {
-      from: { transform: [{ translateY: -top - START_OFFSET }, { rotate: '0deg' }] },
-      to: { transform: [{ translateY: screenHeight - top }, { rotate: endAngle }] },
+      from: { transform: [{ translateY: -START_OFFSET }, { rotate: '0deg' }] },
+      to: { transform: [{ translateY: screenHeight }, { rotate: endAngle }] },
     },
     animationDuration: durationMs,
     // A negative delay starts the fall partway, so the pieces cover the screen at once.

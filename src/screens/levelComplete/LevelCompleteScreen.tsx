@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import { observer } from 'mobx-react-lite';
 import { ArrowRightIcon } from 'phosphor-react-native/src/icons/ArrowRight';
 import { HouseIcon } from 'phosphor-react-native/src/icons/House';
@@ -7,13 +8,14 @@ import { StyleSheet, View } from 'react-native';
 import { ChildButton } from '../../components/ChildButton';
 import { ChildScreen } from '../../components/ChildScreen';
 import { Entrance } from '../../components/Entrance';
-import { Mascot } from '../../components/mascot/Mascot';
 import { accents, controlSizes, spacing } from '../../components/theme';
+import { useDeviceSizes } from '../../components/useDeviceSizes';
 import { useSafeAreaSize } from '../../components/useSafeAreaSize';
 import { childStrings } from '../../content/strings/childStrings';
 import type { LevelCompleteStore } from '../../stores/levelPlay/LevelCompleteStore';
 import { useStores } from '../../stores/useStores';
 
+import { CheeringMascot } from './CheeringMascot';
 import { CollectionCelebration } from './CollectionCelebration';
 import { Confetti } from './Confetti';
 import { StarArc } from './StarArc';
@@ -24,6 +26,9 @@ const portraitStage = { width: 380, height: 750, groundHeight: 225 };
 const landscapeStage = { width: 740, height: 540, groundHeight: 205 };
 const MASCOT_SIZE = 216;
 
+const phoneSizes = { home: controlSizes.child, next: controlSizes.childMain, nextWidth: 178 };
+const tabletSizes = { home: 92, next: 124, nextWidth: 230 };
+
 interface LevelCompleteScreenProps {
   readonly levelComplete: LevelCompleteStore;
 }
@@ -31,17 +36,18 @@ interface LevelCompleteScreenProps {
 export const LevelCompleteScreen = observer(function LevelCompleteScreen({
   levelComplete,
 }: LevelCompleteScreenProps): ReactElement {
-  const { idlePrompt, navigation, playFlow, voice } = useStores();
+  const { idlePrompt, navigation, playFlow } = useStores();
   const { collection, isConfettiVisible, landedStarCount, level, result } = levelComplete;
-  const { width, height, isTablet } = useSafeAreaSize();
+  const { width, height } = useSafeAreaSize();
+  const buttonSizes = useDeviceSizes(phoneSizes, tabletSizes);
 
   const isLandscape = width > height;
   const stage = isLandscape ? landscapeStage : portraitStage;
   const scale = Math.min(width / stage.width, height / stage.height);
-  const buttonScale = isTablet ? 1.25 : 1;
 
   return (
     <ChildScreen scenery="dusk" groundHeight={stage.groundHeight * scale}>
+      <StatusBar style="light" />
       {isConfettiVisible && <Confetti scale={scale} />}
       <View style={styles.content}>
         <StarArc starCount={result.starCount} landedStarCount={landedStarCount} scale={scale} />
@@ -53,11 +59,10 @@ export const LevelCompleteScreen = observer(function LevelCompleteScreen({
             <CollectionCelebration
               collection={collection}
               areAwardsVisible={isConfettiVisible}
-              isSpeaking={voice.isSpeaking}
               scale={scale}
             />
           ) : (
-            <Mascot pose="cheering" isSpeaking={voice.isSpeaking} size={MASCOT_SIZE * scale} />
+            <CheeringMascot size={MASCOT_SIZE * scale} />
           )}
         </View>
         <View style={styles.buttons}>
@@ -65,15 +70,15 @@ export const LevelCompleteScreen = observer(function LevelCompleteScreen({
             accessibilityLabel={childStrings.home}
             icon={HouseIcon}
             iconWeight="fill"
-            size={controlSizes.child * buttonScale}
+            size={buttonSizes.home}
             onPress={navigation.goHome}
           />
           <ChildButton
             accessibilityLabel={childStrings.nextLevel}
             icon={ArrowRightIcon}
             accent={accents.green}
-            size={controlSizes.childMain * buttonScale}
-            width={controlSizes.childMain * buttonScale * 1.85}
+            size={buttonSizes.next}
+            width={buttonSizes.nextWidth}
             isPointedAt={idlePrompt.isHandVisible}
             onPress={playFlow.playNextLevel}
           />

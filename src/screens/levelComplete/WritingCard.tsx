@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ChildCard } from '../../components/ChildCard';
 import { GlyphText } from '../../components/GlyphText';
 import { InkDrawing } from '../../components/InkDrawing';
 import { LevelPicture } from '../../components/LevelPicture';
+import { spacing } from '../../components/theme';
 import { getWritingLabel } from '../../content/strings/childStrings';
 import { getInkBounds } from '../../domain/ink/geometry/getInkBounds';
 import type { Stroke } from '../../domain/ink/stroke';
@@ -19,14 +20,14 @@ const CARD_WIDTH = 328;
 const CARD_HEIGHT = 190;
 const rowLayout = {
   flexDirection: 'row',
-  pictureSize: 112,
-  textWidth: 152,
+  pictureSize: 108,
+  textWidth: 144,
   textHeight: 130,
 } as const;
 const columnLayout = {
   flexDirection: 'column',
-  pictureSize: 76,
-  textWidth: 280,
+  pictureSize: 72,
+  textWidth: 272,
   textHeight: 68,
 } as const;
 
@@ -37,7 +38,11 @@ interface WritingCardProps {
 }
 
 /** The level's picture with the child's ink, or with the printed word if writing was skipped. */
-export function WritingCard({ level, ink, scale }: WritingCardProps): ReactElement {
+export const WritingCard = memo(function WritingCard({
+  level,
+  ink,
+  scale,
+}: WritingCardProps): ReactElement {
   const hasInk = ink.length > 0;
   const isShort = hasInk
     ? getInkBounds(ink).width <= MAX_SHORT_INK_WIDTH
@@ -61,8 +66,8 @@ export function WritingCard({ level, ink, scale }: WritingCardProps): ReactEleme
       )}
     </ChildCard>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  card: { justifyContent: 'space-evenly', transform: [{ rotate: '-2deg' }] },
+  card: { justifyContent: 'space-evenly', padding: spacing.sm, transform: [{ rotate: '-2deg' }] },
 });

@@ -14,7 +14,7 @@ const MASCOT_OVERHANG = 16;
 
 interface ControlPanelProps {
   readonly layout: PlayLayout;
-  readonly mascotPose: MascotPose;
+  readonly mascotPose?: MascotPose;
   /** The width of `children` in one row. The mascot shrinks to the width that is left. */
   readonly buttonsWidth: number;
   readonly children: ReactNode;

@@ -17,15 +17,11 @@ import { usePlayLayout } from './usePlayLayout';
 export const ListenControls = observer(function ListenControls({
   levelPlay,
 }: LevelPlayProps): ReactElement {
-  const { idlePrompt, voice } = useStores();
+  const { idlePrompt } = useStores();
   const layout = usePlayLayout('listen');
   const { buttonSize, mainButtonSize, gap } = layout;
   return (
-    <ControlPanel
-      layout={layout}
-      mascotPose={voice.isSpeaking ? 'speaking' : 'idle'}
-      buttonsWidth={buttonSize + gap + mainButtonSize}
-    >
+    <ControlPanel layout={layout} buttonsWidth={buttonSize + gap + mainButtonSize}>
       <ReplayButton size={buttonSize} onPress={levelPlay.replayWord} />
       <View style={{ width: mainButtonSize, height: mainButtonSize }}>
         {levelPlay.listen.hasHeardWord && (

@@ -1,6 +1,7 @@
-import { memo, type ReactElement, useMemo } from 'react';
+import { MotiView } from 'moti';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { type CSSAnimationKeyframes, useReducedMotion } from 'react-native-reanimated';
+import { Easing, ReduceMotion } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 
 import { Decoration } from '../../components/Decoration';
@@ -8,74 +9,55 @@ import { getAccentByIndex } from '../../components/getAccentByIndex';
 import { accents } from '../../components/theme';
 
 const SPARKLE_COUNT = 10;
+const LARGE_SPARKLE_TRANSFORM = 'translate(0 -42) scale(0.8)';
+const SMALL_SPARKLE_TRANSFORM = 'translate(0 -34) scale(0.5)';
 
 interface SparkleBurstProps {
-  /** How far the sparkles travel from the center of the parent view, in dp. */
-  readonly radius: number;
+  /** The diameter that the ring of sparkles grows to, in dp. */
+  readonly size: number;
   readonly durationMs: number;
 }
 
-/** Plays once, on mount. With reduced motion the sparkles fade in and out at their end positions. */
+/** Plays once, on mount, from the center of the parent view. With reduced motion it only fades. */
 export const SparkleBurst = memo(function SparkleBurst({
-  radius,
+  size,
   durationMs,
 }: SparkleBurstProps): ReactElement {
-  const isMotionReduced = useReducedMotion();
-  const animations = useMemo(
-    () =>
-      Array.from({ length: SPARKLE_COUNT }, (_, index) =>
-        createKeyframes(index, radius, isMotionReduced),
-      ),
-    [radius, isMotionReduced],
-  );
   return (
-    <Decoration testID="sparkles" style={styles.burst}>
-      {animations.map((keyframes, index) => (
-        <Animated.View
-          key={index}
-          style={[
-            styles.sparkle,
-            {
-              animationName: keyframes,
-              animationDuration: durationMs,
-              animationTimingFunction: 'ease-out',
-            },
-          ]}
-        >
-          <Sparkle index={index} size={radius * (index % 2 === 0 ? 0.36 : 0.24)} />
-        </Animated.View>
-      ))}
+    <Decoration style={styles.centered}>
+      <MotiView
+        testID="sparkles"
+        from={{ opacity: 1, scale: 0.3, rotate: '-30deg' }}
+        animate={{ opacity: 0, scale: 1, rotate: '0deg' }}
+        transition={{
+          type: 'timing',
+          duration: durationMs,
+          easing: Easing.out(Easing.cubic),
+          opacity: { type: 'timing', easing: Easing.exp, reduceMotion: ReduceMotion.Never },
+        }}
+      >
+        <Svg width={size} height={size} viewBox="-50 -50 100 100">
+          {Array.from({ length: SPARKLE_COUNT }, (_, index) => (
+            <Sparkle key={index} index={index} />
+          ))}
+        </Svg>
+      </MotiView>
     </Decoration>
   );
 });
 
-function Sparkle({ index, size }: { readonly index: number; readonly size: number }): ReactElement {
-  const accent = index % 2 === 0 ? accents.amber : getAccentByIndex(index);
+function Sparkle({ index }: { readonly index: number }): ReactElement {
+  const isLarge = index % 2 === 0;
+  const angle = (360 * index) / SPARKLE_COUNT;
   return (
-    <Svg width={size} height={size} viewBox="-10 -10 20 20">
-      <Path d="M0 -10Q2 -2 10 0Q2 2 0 10Q-2 2 -10 0Q-2 -2 0 -10Z" fill={accent.fill} />
-    </Svg>
+    <Path
+      d="M0 -10Q2 -2 10 0Q2 2 0 10Q-2 2 -10 0Q-2 -2 0 -10Z"
+      transform={`rotate(${angle}) ${isLarge ? LARGE_SPARKLE_TRANSFORM : SMALL_SPARKLE_TRANSFORM}`}
+      fill={(isLarge ? accents.amber : getAccentByIndex(index)).fill}
+    />
   );
 }
 
-function createKeyframes(
-  index: number,
-  radius: number,
-  isMotionReduced: boolean,
-): CSSAnimationKeyframes {
-  const rotate = `${(360 * index) / SPARKLE_COUNT}deg`;
-  const distance = radius * (index % 2 === 0 ? 1 : 0.8);
-  const endTransform = [{ rotate }, { translateY: -distance }, { scale: 1 }];
-  const startTransform = [{ rotate }, { translateY: -distance / 3 }, { scale: 0.3 }];
-  return {
-    '0%': { opacity: 0, transform: isMotionReduced ? endTransform : startTransform },
-    '20%': { opacity: 1 },
-    '70%': { opacity: 1, transform: endTransform },
-    '100%': { opacity: 0, transform: endTransform },
-  };
-}
-
 const styles = StyleSheet.create({
-  burst: { alignItems: 'center', justifyContent: 'center' },
-  sparkle: { position: 'absolute', opacity: 0 },
+  centered: { alignItems: 'center', justifyContent: 'center' },
 });

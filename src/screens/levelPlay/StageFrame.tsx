@@ -12,7 +12,7 @@ interface StageFrameProps {
   readonly stage: Stage;
   /** Below the header, or inside it in landscape. */
   readonly wordBar?: ReactNode;
-  readonly trailingButton?: ReactNode;
+  readonly trailingItem?: ReactNode;
   /** The content, then the control panel. */
   readonly children: ReactNode;
 }
@@ -20,7 +20,7 @@ interface StageFrameProps {
 export const StageFrame = observer(function StageFrame({
   stage,
   wordBar,
-  trailingButton,
+  trailingItem,
   children,
 }: StageFrameProps): ReactElement {
   const { isLeftHanded } = useStores().settings.values;
@@ -31,7 +31,7 @@ export const StageFrame = observer(function StageFrame({
       <StageHeader
         stage={stage}
         wordBar={isLandscape ? wordBar : undefined}
-        trailingButton={trailingButton}
+        trailingItem={trailingItem}
       />
       <View
         style={[

@@ -8,17 +8,17 @@ import type { Stage } from '../../stores/levelPlay/LevelPlayStore';
 import { useStores } from '../../stores/useStores';
 
 import { StageIndicator } from './StageIndicator';
-import { INDICATOR_WIDTH_RATIO, usePlayLayout } from './usePlayLayout';
+import { usePlayLayout } from './usePlayLayout';
 
 interface StageHeaderProps {
   readonly stage: Stage;
   readonly wordBar?: ReactNode;
-  readonly trailingButton?: ReactNode;
+  readonly trailingItem?: ReactNode;
 }
 
-export function StageHeader({ stage, wordBar, trailingButton }: StageHeaderProps): ReactElement {
+export function StageHeader({ stage, wordBar, trailingItem }: StageHeaderProps): ReactElement {
   const { navigation } = useStores();
-  const { buttonSize, horizontalPadding, topPadding } = usePlayLayout(stage);
+  const { buttonSize, horizontalPadding, indicatorWidth, topPadding } = usePlayLayout(stage);
   return (
     <View
       style={[
@@ -32,9 +32,9 @@ export function StageHeader({ stage, wordBar, trailingButton }: StageHeaderProps
         size={buttonSize}
         onPress={navigation.goBack}
       />
-      <StageIndicator stage={stage} width={buttonSize * INDICATOR_WIDTH_RATIO} />
+      <StageIndicator stage={stage} width={indicatorWidth} />
       {wordBar}
-      <View style={{ width: buttonSize }}>{trailingButton}</View>
+      <View style={{ width: buttonSize }}>{trailingItem}</View>
     </View>
   );
 }

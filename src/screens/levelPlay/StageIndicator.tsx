@@ -2,7 +2,7 @@ import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
 import { EarIcon } from 'phosphor-react-native/src/icons/Ear';
 import { MicrophoneIcon } from 'phosphor-react-native/src/icons/Microphone';
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
-import { Fragment, type ReactElement } from 'react';
+import { Fragment, memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Entrance } from '../../components/Entrance';
@@ -21,7 +21,10 @@ interface StageIndicatorProps {
   readonly width: number;
 }
 
-export function StageIndicator({ stage, width }: StageIndicatorProps): ReactElement {
+export const StageIndicator = memo(function StageIndicator({
+  stage,
+  width,
+}: StageIndicatorProps): ReactElement {
   const height = width * 0.34;
   const currentIndex = steps.findIndex((step) => step.stage === stage);
   return (
@@ -59,7 +62,7 @@ export function StageIndicator({ stage, width }: StageIndicatorProps): ReactElem
       })}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   indicator: {

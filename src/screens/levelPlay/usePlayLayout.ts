@@ -1,46 +1,45 @@
+import { getSceneryScale } from '../../components/scenery/getSceneryScale';
 import { BUTTON_EDGE_HEIGHT, controlSizes, spacing } from '../../components/theme';
+import { useDeviceSizes } from '../../components/useDeviceSizes';
 import { useSafeAreaSize } from '../../components/useSafeAreaSize';
 import type { Size } from '../../domain/touch/glyphViewport';
 import type { Stage } from '../../stores/levelPlay/LevelPlayStore';
 
-/** All sizes are in dp. */
-interface DeviceSizes {
-  readonly horizontalPadding: number;
-  readonly topPadding: number;
-  readonly gap: number;
-  readonly buttonSize: number;
-  readonly mainButtonSize: number;
-  readonly wordBarHeight: number;
-}
-
-const phoneSizes: DeviceSizes = {
+const phoneSizes = {
   horizontalPadding: spacing.lg,
   topPadding: spacing.sm,
   gap: spacing.md,
   buttonSize: controlSizes.child,
   mainButtonSize: controlSizes.childMain,
+  microphoneSize: 112,
+  indicatorWidth: 166,
   wordBarHeight: 88,
+  sidePanelWidth: 200,
 };
 
-const tabletSizes: DeviceSizes = {
+const tabletSizes = {
   horizontalPadding: spacing.xxl,
   topPadding: spacing.xl,
   gap: spacing.xl,
   buttonSize: 92,
   mainButtonSize: 132,
+  microphoneSize: 154,
+  indicatorWidth: 212,
   wordBarHeight: 112,
+  sidePanelWidth: 240,
 };
 
-/** The width of the stage indicator relative to `buttonSize`. */
-export const INDICATOR_WIDTH_RATIO = 2.3;
-const SIDE_PANEL_WIDTH = 240;
-/** How far the scenery's buildings extend below the horizon on a phone. */
-const SCENERY_DEPTH = 56;
-/** The share of the screen's height below the card of Listen and Speak. */
-const CARD_PANEL_HEIGHT_RATIO = 0.25;
+/** How far the landmarks extend above and below the horizon, in scenery units. */
+const LANDMARK_ASCENT = 38;
+const LANDMARK_DESCENT = 36;
+/** In a shorter safe area, in dp, the card takes the room of the landmarks. */
+const MIN_HEIGHT_FOR_LANDMARKS = 620;
+const PANEL_HEIGHT_RATIO = 0.17;
 
-export interface PlayLayout extends DeviceSizes {
+export interface PlayLayout extends Readonly<Record<keyof typeof phoneSizes, number>> {
   readonly isLandscape: boolean;
+  /** The landmarks stand in a strip of their own below the card. The canvas leaves them no room. */
+  readonly hasLandmarks: boolean;
   /** The card or the canvas. */
   readonly contentSize: Size;
   /** The mascot and the stage's buttons: below the content, or beside it in landscape. */
@@ -49,38 +48,51 @@ export interface PlayLayout extends DeviceSizes {
   readonly groundHeight: number;
 }
 
-/** Computes the sizes from the window, so that the first frame needs no measurement. */
+/** Computes the sizes in dp from the window, so that the first frame needs no measurement. */
 export function usePlayLayout(stage: Stage): PlayLayout {
-  const { width, height, isTablet } = useSafeAreaSize();
-  const sizes = isTablet ? tabletSizes : phoneSizes;
-  const { horizontalPadding, topPadding, gap, buttonSize, mainButtonSize, wordBarHeight } = sizes;
+  const { width, height } = useSafeAreaSize();
+  const sizes = useDeviceSizes(phoneSizes, tabletSizes);
+  const { horizontalPadding, topPadding, gap, buttonSize, sidePanelWidth } = sizes;
   const bodyWidth = width - 2 * horizontalPadding;
   const bodyHeight = height - topPadding - buttonSize - gap;
 
+  const isWriting = stage === 'write';
+  const hasLandmarks = !isWriting && height >= MIN_HEIGHT_FOR_LANDMARKS;
+  const sceneryScale = getSceneryScale(width);
+  const landmarksHeight = hasLandmarks ? (LANDMARK_ASCENT + LANDMARK_DESCENT) * sceneryScale : 0;
+  const horizonOffset = LANDMARK_DESCENT * sceneryScale;
+
   if (width > height) {
-    const contentHeight = bodyHeight - horizontalPadding;
+    const panelHeight = bodyHeight - horizontalPadding;
     return {
       ...sizes,
       isLandscape: true,
-      contentSize: { width: bodyWidth - SIDE_PANEL_WIDTH - gap, height: contentHeight },
-      panelSize: { width: SIDE_PANEL_WIDTH, height: contentHeight },
-      wordBarWidth: bodyWidth - (2 + INDICATOR_WIDTH_RATIO) * buttonSize - 3 * gap,
-      groundHeight: height * CARD_PANEL_HEIGHT_RATIO,
+      hasLandmarks,
+      contentSize: {
+        width: bodyWidth - sidePanelWidth - gap,
+        height: panelHeight - landmarksHeight,
+      },
+      panelSize: { width: sidePanelWidth, height: panelHeight },
+      wordBarWidth: bodyWidth - 2 * buttonSize - sizes.indicatorWidth - 3 * gap,
+      groundHeight:
+        (hasLandmarks ? horizontalPadding : height * PANEL_HEIGHT_RATIO) + horizonOffset,
     };
   }
 
-  const isWriting = stage === 'write';
-  const panelHeight = isWriting
-    ? Math.max(mainButtonSize + 2 * gap + BUTTON_EDGE_HEIGHT, height * 0.17)
-    : height * CARD_PANEL_HEIGHT_RATIO;
-  const contentHeight = bodyHeight - panelHeight - (isWriting ? wordBarHeight + gap : gap);
+  const largestButtonSize = isWriting ? sizes.mainButtonSize : sizes.microphoneSize;
+  const panelHeight = Math.max(
+    largestButtonSize + BUTTON_EDGE_HEIGHT + 2 * gap,
+    height * PANEL_HEIGHT_RATIO,
+  );
   return {
     ...sizes,
     isLandscape: false,
-    contentSize: { width: bodyWidth - (isWriting ? 0 : 2 * gap), height: contentHeight },
+    hasLandmarks,
+    contentSize: isWriting
+      ? { width: bodyWidth, height: bodyHeight - panelHeight - sizes.wordBarHeight - gap }
+      : { width: bodyWidth - 2 * gap, height: bodyHeight - panelHeight - landmarksHeight },
     panelSize: { width: bodyWidth, height: panelHeight },
     wordBarWidth: bodyWidth,
-    // On a phone the canvas hides the scenery's buildings, so that the buttons stand on plain grass.
-    groundHeight: isWriting && !isTablet ? panelHeight + SCENERY_DEPTH : panelHeight * 0.82,
+    groundHeight: panelHeight + horizonOffset,
   };
 }

@@ -1,22 +1,22 @@
-import { observer } from 'mobx-react-lite';
+import { Observer, observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 
 import { GridHeader } from '../../components/childGrid/GridHeader';
 import { GridScreen } from '../../components/childGrid/GridScreen';
 import { customListTheme } from '../../components/getCollectionTheme';
+import { Mascot } from '../../components/mascot/Mascot';
 import { childStrings } from '../../content/strings/childStrings';
 import { useStores } from '../../stores/useStores';
 
 import { ListTile } from './ListTile';
 
 export const ListPickerScreen = observer(function ListPickerScreen(): ReactElement {
-  const { catalog, idlePrompt, navigation, voice } = useStores();
+  const { catalog, navigation, voice } = useStores();
   const { lists, listStarCount } = catalog;
 
   const firstUnfinishedList = lists.find((list) => !list.isComplete);
   const suggestedList = firstUnfinishedList ?? lists[0];
   const isVisible = navigation.currentRoute?.name === 'ListPicker';
-  const isHandVisible = isVisible && idlePrompt.isHandVisible;
 
   return (
     <GridScreen
@@ -32,15 +32,20 @@ export const ListPickerScreen = observer(function ListPickerScreen(): ReactEleme
       itemShape="wideCard"
       items={lists}
       focusedItem={suggestedList}
-      isSpeaking={isVisible && voice.isSpeaking}
+      isVisible={isVisible}
       getItemKey={(list) => list.content.id}
-      renderItem={(list, size) => (
+      renderItem={(list, cell) => (
         <ListTile
           list={list}
-          {...size}
+          {...cell}
           isHighlighted={list === firstUnfinishedList}
-          isPointedAt={isHandVisible && list === suggestedList}
+          isPromptTarget={isVisible && list === suggestedList}
         />
+      )}
+      renderMascot={(size) => (
+        <Observer>
+          {() => <Mascot isSpeaking={isVisible && voice.isSpeaking} size={size} />}
+        </Observer>
       )}
     />
   );

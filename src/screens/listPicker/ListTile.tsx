@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { GridItem } from '../../components/childGrid/GridItem';
+import { type GridCell, GridItem } from '../../components/childGrid/GridItem';
 import { ChildText } from '../../components/ChildText';
 import { CollectionIcon } from '../../components/CollectionIcon';
 import { getAccentByIndex } from '../../components/getAccentByIndex';
@@ -15,19 +15,19 @@ import { useStores } from '../../stores/useStores';
 
 const MAX_SHORT_NAME_LENGTH = 12;
 
-interface ListTileProps {
+interface ListTileProps extends GridCell {
   readonly list: CollectionStore;
-  readonly width: number;
-  readonly height: number;
   readonly isHighlighted: boolean;
-  readonly isPointedAt: boolean;
+  /** The idle prompt's hand points at this item. */
+  readonly isPromptTarget: boolean;
 }
 
 export const ListTile = observer(function ListTile({
   list,
+  isPromptTarget,
   ...itemProps
 }: ListTileProps): ReactElement {
-  const { playFlow } = useStores();
+  const { idlePrompt, playFlow } = useStores();
   const { content, starCount, isComplete } = list;
   const { height } = itemProps;
   const fontSize = height * (content.name.length > MAX_SHORT_NAME_LENGTH ? 0.21 : 0.28);
@@ -38,6 +38,7 @@ export const ListTile = observer(function ListTile({
       borderRadius={radii.childCard}
       faceColor={colors.surface}
       edgeColor={getAccentByIndex(content.order).fill}
+      isPointedAt={isPromptTarget && idlePrompt.isHandVisible}
       onPress={() => playFlow.openCollection(list)}
     >
       <View style={styles.row}>

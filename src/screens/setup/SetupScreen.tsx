@@ -17,7 +17,7 @@ export const SetupScreen = observer(function SetupScreen(): ReactElement {
         offlineMessage={childStrings.setup.offline}
         isSpeaking={voice.isSpeaking}
         isRetryPointedAt={idlePrompt.isHandVisible}
-        onRetry={() => void handwritingModel.downloadModel()}
+        onRetry={handwritingModel.downloadModel}
       />
     </ChildScreen>
   );

@@ -69,12 +69,19 @@ describe('feedback on the canvas', () => {
     expect([getMarkerCenter()]).toEqual(expectedCenters);
   });
 
-  test('turns a matched glyph green and sparkles', async () => {
+  test('turns a matched glyph green', async () => {
     await renderCanvas('A');
 
     await drawInk(createTrace('A'));
 
     expect(queryDecorations('matched-guide')).toHaveLength(1);
+  });
+
+  test('sparkles over a matched glyph', async () => {
+    await renderCanvas('A');
+
+    await drawInk(createTrace('A'));
+
     expect(queryDecorations('sparkles')).toHaveLength(1);
   });
 
@@ -145,12 +152,19 @@ describe('writing from memory', () => {
     expect([...'dog'].filter(isGlyphDrawn)).toEqual(['d']);
   });
 
-  test('shows the guide and the word after a miss', async () => {
+  test('shows the guide after a miss', async () => {
     await renderCanvas('dog', options);
 
     await submitScribbles(1);
 
     expect(queryDecorations('dark-guide')).toHaveLength(1);
+  });
+
+  test('shows the word after a miss', async () => {
+    await renderCanvas('dog', options);
+
+    await submitScribbles(1);
+
     expect([...'dog'].filter(isGlyphDrawn)).toEqual(['d', 'o', 'g']);
   });
 });

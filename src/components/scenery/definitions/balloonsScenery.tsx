@@ -58,12 +58,24 @@ const twoBalloons = (
 
 export const balloonsScenery: SceneryDefinition = {
   skyColors: ['#8FD8FF', '#EFFBFF'],
+  emblem: <G transform="translate(0 28) scale(0.6)">{drawHotAirBalloon(palette.pink)}</G>,
   skyItems: [
     { shape: <Cloud />, x: 0.05, y: 0.26 },
     { shape: <Cloud />, x: 0.96, y: 0.62, scale: 1.1 },
-    { shape: drawHotAirBalloon(palette.pink), x: 0.9, y: 0.1, scale: 0.45 },
-    { shape: drawHotAirBalloon(palette.orange), x: 0.96, y: 0.38, scale: 0.6 },
-    { shape: drawHotAirBalloon(palette.violet), x: 0.04, y: 0.68, scale: 0.55 },
+    {
+      shape: drawHotAirBalloon(palette.orange),
+      x: 0.968,
+      y: 0.38,
+      scale: 0.45,
+      isTabletOnly: true,
+    },
+    {
+      shape: drawHotAirBalloon(palette.violet),
+      x: 0.032,
+      y: 0.68,
+      scale: 0.45,
+      isTabletOnly: true,
+    },
   ],
   groundItems: [
     { shape: <Tree color={palette.lightGreen} />, x: 0.33, y: 26, scale: 0.55 },

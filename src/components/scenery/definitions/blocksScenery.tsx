@@ -5,6 +5,7 @@ import { palette } from '../palette';
 import type { SceneryDefinition } from '../sceneryDefinition';
 import { Cloud } from '../shapes/Cloud';
 import { GlyphShape } from '../shapes/GlyphShape';
+import { SunBehindCloud } from '../shapes/SunBehindCloud';
 import { Tree } from '../shapes/Tree';
 
 function drawBlock(character: string, color: string, transform = 'translate(0 -16)'): ReactElement {
@@ -80,13 +81,13 @@ const blockTrain = (
 
 export const blocksScenery: SceneryDefinition = {
   skyColors: ['#FFB7AE', '#FFF3E4'],
+  emblem: <SunBehindCloud />,
   skyItems: [
     { shape: <Cloud opacity={0.55} />, x: 0.04, y: 0.3 },
     { shape: <Cloud opacity={0.55} />, x: 0.97, y: 0.5, scale: 1.2 },
-    { shape: drawSkyLetter('A', -14), x: 0.87, y: 0.08 },
-    { shape: drawSkyLetter('B', 12), x: 0.95, y: 0.2 },
-    { shape: drawSkyLetter('C', -10), x: 0.04, y: 0.6 },
-    { shape: drawSkyLetter('D', 14), x: 0.95, y: 0.78 },
+    { shape: drawSkyLetter('A', 12), x: 0.965, y: 0.28, isTabletOnly: true },
+    { shape: drawSkyLetter('B', -10), x: 0.04, y: 0.6, isTabletOnly: true },
+    { shape: drawSkyLetter('C', 14), x: 0.95, y: 0.78, isTabletOnly: true },
   ],
   groundItems: [
     { shape: <Tree color={palette.lightGreen} />, x: 0.3, y: 24, scale: 0.6 },

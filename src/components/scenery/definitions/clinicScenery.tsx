@@ -53,11 +53,11 @@ const heartCloud = (
 export const clinicScenery: SceneryDefinition = {
   skyColors: ['#93E4DD', '#E9FDFA'],
   hillColors: ['#AFE8BC', '#8ADB9F', '#70CE8C'],
+  emblem: heartCloud,
   skyItems: [
-    { shape: heartCloud, x: 0.88, y: 0.08 },
     { shape: <Cloud opacity={0.6} />, x: 0.04, y: 0.28 },
-    { shape: heartCloud, x: 0.96, y: 0.3, scale: 1.2 },
-    { shape: heartCloud, x: 0.04, y: 0.64 },
+    { shape: heartCloud, x: 0.96, y: 0.3, scale: 1.2, isTabletOnly: true },
+    { shape: heartCloud, x: 0.04, y: 0.64, isTabletOnly: true },
     { shape: <Cloud />, x: 0.97, y: 0.68 },
   ],
   groundItems: [

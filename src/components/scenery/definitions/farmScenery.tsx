@@ -5,7 +5,7 @@ import type { SceneryDefinition } from '../sceneryDefinition';
 import { Birds } from '../shapes/Birds';
 import { Cloud } from '../shapes/Cloud';
 import { Fence } from '../shapes/Fence';
-import { Sun } from '../shapes/Sun';
+import { SunBehindCloud } from '../shapes/SunBehindCloud';
 import { Tree } from '../shapes/Tree';
 
 const barn = (
@@ -71,11 +71,11 @@ const sheep = (
 export const farmScenery: SceneryDefinition = {
   skyColors: ['#FFCF87', '#FFF7E0'],
   hillColors: ['#D9EC9C', '#AEDF7F', '#8FD272'],
+  emblem: <SunBehindCloud />,
   skyItems: [
-    { shape: <Sun />, x: 0.89, y: 0.08, scale: 0.8 },
     { shape: <Cloud opacity={0.6} />, x: 0.05, y: 0.28 },
     { shape: <Cloud opacity={0.6} />, x: 0.96, y: 0.42, scale: 1.2 },
-    { shape: <Birds />, x: 0.05, y: 0.66 },
+    { shape: <Birds />, x: 0.05, y: 0.66, isTabletOnly: true },
   ],
   groundItems: [
     { shape: <Tree fruitColor={palette.red} />, x: 0.92, y: 38, scale: 0.95 },

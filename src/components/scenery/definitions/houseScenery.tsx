@@ -6,6 +6,7 @@ import { Birds } from '../shapes/Birds';
 import { Bush } from '../shapes/Bush';
 import { Cloud } from '../shapes/Cloud';
 import { Fence } from '../shapes/Fence';
+import { SunBehindCloud } from '../shapes/SunBehindCloud';
 import { Tree } from '../shapes/Tree';
 
 const cottage = (
@@ -50,10 +51,11 @@ const clothesline = (
 
 export const houseScenery: SceneryDefinition = {
   skyColors: ['#B4C2FF', '#FFEDE4'],
+  emblem: <SunBehindCloud />,
   skyItems: [
     { shape: <Cloud opacity={0.55} />, x: 0.04, y: 0.3 },
     { shape: <Cloud opacity={0.55} />, x: 0.95, y: 0.56, scale: 1.2 },
-    { shape: <Birds />, x: 0.07, y: 0.8 },
+    { shape: <Birds />, x: 0.07, y: 0.8, isTabletOnly: true },
   ],
   groundItems: [
     { shape: <Tree color={palette.lightGreen} />, x: 0.3, y: 26, scale: 0.7, isTabletOnly: true },

@@ -71,10 +71,10 @@ const mushroom = (
 export const parkScenery: SceneryDefinition = {
   skyColors: ['#9FE0F5', '#F6FFE6'],
   hillColors: ['#B2E8A8', '#8BD98A', '#6FCB7D'],
+  emblem: <G transform="translate(6 -18) scale(0.85)">{kite}</G>,
   skyItems: [
-    { shape: kite, x: 0.9, y: 0.07, scale: 0.85 },
     { shape: <Cloud />, x: 0.04, y: 0.32 },
-    { shape: <Birds />, x: 0.94, y: 0.22 },
+    { shape: <Birds />, x: 0.94, y: 0.22, isTabletOnly: true },
     { shape: <Cloud />, x: 0.97, y: 0.6, scale: 1.1 },
     { shape: kite, x: 0.05, y: 0.6, scale: 0.7, isTabletOnly: true },
   ],

@@ -57,10 +57,10 @@ const rainbowOnClouds = (
 
 export const rainbowScenery: SceneryDefinition = {
   skyColors: ['#CDBDFF', '#FBF3FF'],
+  emblem: drawButterfly(palette.yellow, 18),
   skyItems: [
-    { shape: drawButterfly(palette.yellow, 18), x: 0.88, y: 0.08 },
-    { shape: drawButterfly(palette.pink, -20), x: 0.95, y: 0.3 },
-    { shape: drawButterfly(palette.blue, 24), x: 0.05, y: 0.52 },
+    { shape: drawButterfly(palette.pink, -20), x: 0.95, y: 0.3, isTabletOnly: true },
+    { shape: drawButterfly(palette.blue, 24), x: 0.05, y: 0.52, isTabletOnly: true },
     { shape: <Cloud opacity={0.55} />, x: 0.05, y: 0.28 },
     { shape: <Cloud opacity={0.55} />, x: 0.02, y: 0.7, scale: 0.8 },
     { shape: <Cloud opacity={0.55} />, x: 0.97, y: 0.5 },

@@ -1,4 +1,4 @@
-import { Circle, Path, Rect } from 'react-native-svg';
+import { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { palette } from '../palette';
 import type { SceneryDefinition } from '../sceneryDefinition';
@@ -67,8 +67,8 @@ const paperPlane = (
 
 export const schoolyardScenery: SceneryDefinition = {
   skyColors: ['#FFBFDF', '#FFF5EE'],
+  emblem: <G transform="translate(10 0)">{paperPlane}</G>,
   skyItems: [
-    { shape: paperPlane, x: 0.88, y: 0.07 },
     { shape: <Cloud opacity={0.55} />, x: 0.04, y: 0.3 },
     { shape: <Cloud opacity={0.55} />, x: 0.97, y: 0.46, scale: 1.2 },
     { shape: paperPlane, x: 0.06, y: 0.62, scale: 0.8, isTabletOnly: true },

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { Path } from 'react-native-svg';
 
 import { getGlyph, RULED_LINES } from '../../../domain/ink/glyphTable';
+import { GlyphPath } from '../../GlyphPath';
 import { palette } from '../palette';
 
 interface GlyphShapeProps {
@@ -11,12 +11,11 @@ interface GlyphShapeProps {
 
 /** A white capital or digit, centered on the origin. */
 export function GlyphShape({ character, height }: GlyphShapeProps): ReactElement {
-  const { width, strokePaths } = getGlyph(character);
+  const { width } = getGlyph(character);
   return (
-    <Path
-      d={strokePaths.join('')}
+    <GlyphPath
+      character={character}
       transform={`scale(${height / RULED_LINES.baseline}) translate(${-width / 2} ${-RULED_LINES.midline})`}
-      fill="none"
       stroke={palette.white}
       strokeWidth={21}
     />

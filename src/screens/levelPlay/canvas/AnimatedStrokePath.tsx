@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import Animated, { type DerivedValue, useAnimatedProps } from 'react-native-reanimated';
 import { Path } from 'react-native-svg';
 
-import { roundStrokeProps } from './canvasStyle';
+import { roundStrokeProps } from '../../../components/StrokePath';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 

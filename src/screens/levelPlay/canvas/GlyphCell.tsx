@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { css } from 'react-native-reanimated';
 
+import { fadeIn } from '../../../components/motion';
 import { accents, colors } from '../../../components/theme';
 import type { GlyphViewport } from '../../../domain/touch/glyphViewport';
 import type { GlyphInk } from '../../../domain/writing/glyphInk';
@@ -63,5 +64,5 @@ const styles = css.create({
     transitionProperty: 'opacity',
     transitionDuration: SLIDE_DURATION_MS,
   },
-  fadeIn: { animationName: { from: { opacity: 0 } }, animationDuration: SLIDE_DURATION_MS },
+  fadeIn: { animationName: fadeIn, animationDuration: SLIDE_DURATION_MS },
 });

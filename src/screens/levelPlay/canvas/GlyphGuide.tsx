@@ -1,5 +1,7 @@
 import { memo, type ReactElement } from 'react';
 
+import { GlyphPath } from '../../../components/GlyphPath';
+import { StrokePath } from '../../../components/StrokePath';
 import { colors } from '../../../components/theme';
 import { getDistance } from '../../../domain/ink/geometry/getDistance';
 import { resampleStroke } from '../../../domain/ink/geometry/resampleStroke';
@@ -9,8 +11,6 @@ import { formatSmoothPath } from '../../../domain/touch/formatSmoothPath';
 import type { GuideStyle } from '../../../domain/writing/writeHelp';
 
 import { canvasColors, GUIDE_WIDTH } from './canvasStyle';
-import { GlyphPath } from './GlyphPath';
-import { StrokePath } from './StrokePath';
 
 /** In glyph units. */
 const DOT_SPACING = 8.4;

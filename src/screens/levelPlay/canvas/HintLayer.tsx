@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { type CSSAnimationKeyframes } from 'react-native-reanimated';
 
+import { GlyphPath } from '../../../components/GlyphPath';
 import { LoopAnimation } from '../../../components/LoopAnimation';
 import { accents } from '../../../components/theme';
 
 import type { CanvasLayerProps } from './canvasLayerProps';
 import { canvasColors, INK_WIDTH } from './canvasStyle';
-import { GlyphPath } from './GlyphPath';
 import { InkStrokes } from './InkStrokes';
 import { MirrorFlip } from './MirrorFlip';
 import { ViewportSvg } from './ViewportSvg';

@@ -1,10 +1,10 @@
 import { memo, type ReactElement } from 'react';
 
+import { StrokePath } from '../../../components/StrokePath';
 import type { Stroke } from '../../../domain/ink/stroke';
 import { formatSmoothPath } from '../../../domain/touch/formatSmoothPath';
 
 import { INK_WIDTH } from './canvasStyle';
-import { StrokePath } from './StrokePath';
 
 interface InkStrokesProps {
   readonly testID?: string;

@@ -21,6 +21,7 @@ import { StrokeGuidance } from './StrokeGuidance';
 import { useDrawingGesture } from './useDrawingGesture';
 
 const SPARKLE_DURATION_MS = 600;
+const HINT_BADGE_SIZE_RATIO = 0.16;
 
 interface WritingCanvasProps extends Size {
   readonly write: WriteStageStore;
@@ -38,6 +39,7 @@ export const WritingCanvas = observer(function WritingCanvas({
     return getGlyphViewport(character, getTextScale(target.text, size), size);
   }, [character, target.text, width, height]);
   const { gesture, livePathData } = useDrawingGesture(canvas, viewport);
+  const shorterSide = Math.min(width, height);
   return (
     <ChildCard style={{ width, height }}>
       <Decoration style={styles.paper}>
@@ -60,13 +62,13 @@ export const WritingCanvas = observer(function WritingCanvas({
         />
       </GestureDetector>
       {canvas.hint !== null && (
-        <HintBadge hint={canvas.hint} size={Math.min(width, height) * 0.16} />
+        <HintBadge hint={canvas.hint} size={shorterSide * HINT_BADGE_SIZE_RATIO} />
       )}
       <Decoration>
         <StrokeGuidance write={write} viewport={viewport} />
       </Decoration>
       {assessment === 'matched' && (
-        <SparkleBurst radius={Math.min(width, height) * 0.42} durationMs={SPARKLE_DURATION_MS} />
+        <SparkleBurst size={shorterSide} durationMs={SPARKLE_DURATION_MS} />
       )}
     </ChildCard>
   );

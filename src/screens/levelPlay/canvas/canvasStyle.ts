@@ -14,10 +14,4 @@ export const canvasColors = {
   pendingGlyph: '#A9A1CB',
 } as const;
 
-export const roundStrokeProps = {
-  fill: 'none',
-  strokeLinecap: 'round',
-  strokeLinejoin: 'round',
-} as const;
-
 export const SLIDE_DURATION_MS = 380;

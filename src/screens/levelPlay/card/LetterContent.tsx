@@ -1,17 +1,19 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { GlyphText } from '../../../components/GlyphText';
 import { colors } from '../../../components/theme';
 import { applyLetterCase } from '../../../domain/writing/getWritingTarget';
 
 import type { CardContentProps } from './cardContentProps';
 import { CardRowOrColumn } from './CardRowOrColumn';
-import { CardText } from './CardText';
 import { PictureDisc } from './PictureDisc';
 
 /** Fractions of the card's width and height. */
-const columnRatios = { width: 0.8, letterHeight: 0.29, discHeight: 0.38, keywordHeight: 0.1 };
-const rowRatios = { width: 0.42, letterHeight: 0.56, discHeight: 0.6, keywordHeight: 0.16 };
+const columnRatios = { width: 0.8, letterHeight: 0.32, discHeight: 0.37, keywordHeight: 0.13 };
+const rowRatios = { width: 0.4, letterHeight: 0.64, discHeight: 0.62, keywordHeight: 0.2 };
+/** The share of a text's height that a capital takes. A descender uses the rest. */
+const CAPITAL_HEIGHT_RATIO = 0.7;
 
 /** Both cases of the letter, then its keyword's picture, then the keyword with the letter marked. */
 export function LetterContent({
@@ -19,21 +21,21 @@ export function LetterContent({
   accent,
   letterCase,
   isBouncing,
-  isLandscape,
+  isWide,
   width,
   height,
 }: CardContentProps): ReactElement {
   const keyword = applyLetterCase(level.keyword ?? '', letterCase);
   const letterIndex = keyword.toUpperCase().indexOf(level.word);
-  const ratios = isLandscape ? rowRatios : columnRatios;
+  const ratios = isWide ? rowRatios : columnRatios;
   const maxWidth = width * ratios.width;
   return (
-    <CardRowOrColumn isRow={isLandscape}>
-      <CardText
+    <CardRowOrColumn isRow={isWide}>
+      <GlyphText
         text={level.word + level.word.toLowerCase()}
         maxWidth={maxWidth}
-        capHeight={height * ratios.letterHeight}
-        maxHeight={height * ratios.letterHeight * 1.22}
+        maxHeight={height * ratios.letterHeight}
+        maxCapitalHeight={height * ratios.letterHeight * CAPITAL_HEIGHT_RATIO}
         color={accent.fill}
       />
       <View style={{ alignItems: 'center', gap: height * 0.025 }}>
@@ -43,11 +45,11 @@ export function LetterContent({
           color={accent.background}
           isBouncing={isBouncing}
         />
-        <CardText
+        <GlyphText
           text={keyword}
           maxWidth={maxWidth}
-          capHeight={height * ratios.keywordHeight}
-          maxHeight={height * ratios.keywordHeight * 1.4}
+          maxHeight={height * ratios.keywordHeight}
+          maxCapitalHeight={height * ratios.keywordHeight * CAPITAL_HEIGHT_RATIO}
           characterColors={[...keyword].map((_, index) =>
             index === letterIndex ? accent.fill : colors.text,
           )}

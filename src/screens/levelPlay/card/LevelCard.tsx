@@ -10,23 +10,26 @@ import type { LevelPlayProps } from '../levelPlayProps';
 import { SpeakPraise } from '../speak/SpeakPraise';
 import { usePlayLayout } from '../usePlayLayout';
 
+import { CustomWordContent } from './CustomWordContent';
 import { LetterContent } from './LetterContent';
 import { NumberContent } from './NumberContent';
 import { WordContent } from './WordContent';
+
+const MIN_WIDE_ASPECT_RATIO = 1.3;
 
 const contentByKind = {
   letter: LetterContent,
   number: NumberContent,
   color: WordContent,
   word: WordContent,
-  custom: WordContent,
+  custom: CustomWordContent,
 };
 
 /** The picture and the printed word of Listen and Speak. */
 export const LevelCard = observer(function LevelCard({ levelPlay }: LevelPlayProps): ReactElement {
   const { settings } = useStores();
   const { level, stage, speak, isSpeakingWord } = levelPlay;
-  const { contentSize, isLandscape } = usePlayLayout(stage);
+  const { contentSize } = usePlayLayout(stage);
   const isPraising = speak.outcome === 'matched';
   const Content = contentByKind[level.kind];
   return (
@@ -34,7 +37,7 @@ export const LevelCard = observer(function LevelCard({ levelPlay }: LevelPlayPro
       <ChildCard accessible role="img" aria-label={level.word} style={styles.card}>
         <Content
           {...contentSize}
-          isLandscape={isLandscape}
+          isWide={contentSize.width / contentSize.height >= MIN_WIDE_ASPECT_RATIO}
           level={level}
           accent={getCollectionTheme(level.categoryId).accent}
           letterCase={settings.values.letterCase}

@@ -5,29 +5,31 @@ import { GlyphText } from '../../../components/GlyphText';
 
 import type { CardContentProps } from './cardContentProps';
 import { CardRowOrColumn } from './CardRowOrColumn';
-import { TEN_FRAME_CELL_COUNT, TenFrame } from './TenFrame';
+import { TEN_FRAME_ASPECT_RATIO, TEN_FRAME_CELL_COUNT, TenFrame } from './TenFrame';
 
 /** Fractions of the card's width and height. */
-const rowRatios = { digitsWidth: 0.32, digitsHeight: 0.5, frameWidth: 0.54 };
-const oneFrameRatios = { digitsWidth: 0.8, digitsHeight: 0.4, frameWidth: 0.9 };
-const twoFrameRatios = { ...oneFrameRatios, digitsHeight: 0.28 };
+const rowRatios = { digitsWidth: 0.32, digitsHeight: 0.5, frameWidth: 0.54, frameHeight: 0.41 };
+const oneFrameRatios = { digitsWidth: 0.8, digitsHeight: 0.4, frameWidth: 0.9, frameHeight: 0.38 };
+const twoFrameRatios = { ...oneFrameRatios, digitsHeight: 0.25, frameHeight: 0.27 };
 
 export function NumberContent({
   level,
   accent,
   isBouncing,
-  isLandscape,
+  isWide,
   width,
   height,
 }: CardContentProps): ReactElement {
   const pictureCount = Number(level.word);
   const frameCount = Math.ceil(pictureCount / TEN_FRAME_CELL_COUNT);
   const columnRatios = frameCount === 1 ? oneFrameRatios : twoFrameRatios;
-  const ratios = isLandscape ? rowRatios : columnRatios;
-  // Below the digits, two frames run out of height before they run out of width.
-  const maxFrameWidth = height * (ratios === twoFrameRatios ? 0.7 : 1);
+  const ratios = isWide ? rowRatios : columnRatios;
+  const frameWidth = Math.min(
+    width * ratios.frameWidth,
+    height * ratios.frameHeight * TEN_FRAME_ASPECT_RATIO,
+  );
   return (
-    <CardRowOrColumn isRow={isLandscape}>
+    <CardRowOrColumn isRow={isWide}>
       <GlyphText
         text={level.word}
         maxWidth={width * ratios.digitsWidth}
@@ -41,7 +43,7 @@ export function NumberContent({
             key={frameIndex}
             pictureName={level.pictureAsset}
             pictureCount={pictureCount - frameIndex * TEN_FRAME_CELL_COUNT}
-            width={Math.min(width * ratios.frameWidth, maxFrameWidth)}
+            width={frameWidth}
             color={accent.background}
             isBouncing={isBouncing}
           />

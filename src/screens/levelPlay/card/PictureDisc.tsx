@@ -6,6 +6,8 @@ import { radii } from '../../../components/theme';
 import type { Level } from '../../../domain/levels/level';
 import { Bounce } from '../Bounce';
 
+const PICTURE_SIZE_RATIO = 0.72;
+
 interface PictureDiscProps {
   readonly level: Level;
   readonly size: number;
@@ -14,12 +16,10 @@ interface PictureDiscProps {
 }
 
 export function PictureDisc({ level, size, color, isBouncing }: PictureDiscProps): ReactElement {
-  // A letter tile fills its square, so its corners need more room than a picture's.
-  const pictureSize = size * (level.kind === 'custom' ? 0.62 : 0.72);
   return (
     <View style={[styles.disc, { width: size, height: size, backgroundColor: color }]}>
       <Bounce isPlaying={isBouncing}>
-        <LevelPicture level={level} size={pictureSize} />
+        <LevelPicture level={level} size={size * PICTURE_SIZE_RATIO} />
       </Bounce>
     </View>
   );

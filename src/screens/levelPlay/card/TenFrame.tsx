@@ -8,6 +8,7 @@ import { Bounce } from '../Bounce';
 const COLUMN_COUNT = 5;
 const ROW_COUNT = 2;
 export const TEN_FRAME_CELL_COUNT = COLUMN_COUNT * ROW_COUNT;
+export const TEN_FRAME_ASPECT_RATIO = COLUMN_COUNT / ROW_COUNT;
 
 interface TenFrameProps {
   readonly pictureName: string;

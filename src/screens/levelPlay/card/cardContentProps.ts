@@ -9,5 +9,6 @@ export interface CardContentProps extends Size {
   readonly accent: Accent;
   readonly letterCase: LetterCase;
   readonly isBouncing: boolean;
-  readonly isLandscape: boolean;
+  /** A wide card lays its content out in a row. */
+  readonly isWide: boolean;
 }

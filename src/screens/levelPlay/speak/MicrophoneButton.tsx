@@ -2,24 +2,15 @@ import { observer } from 'mobx-react-lite';
 import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
 import { MicrophoneIcon } from 'phosphor-react-native/src/icons/Microphone';
 import type { ReactElement } from 'react';
-import type { CSSAnimationKeyframes } from 'react-native-reanimated';
 
 import { ChildButton } from '../../../components/ChildButton';
-import { LoopAnimation } from '../../../components/LoopAnimation';
 import { accents } from '../../../components/theme';
 import { levelPlayStrings } from '../../../content/strings/levelPlayStrings';
 import type { SpeakStageStore } from '../../../stores/levelPlay/SpeakStageStore';
 import { useStores } from '../../../stores/useStores';
 
 import { InputLevelRing } from './InputLevelRing';
-
-const PULSE_DURATION_MS = 1300;
-
-const pulse: CSSAnimationKeyframes = {
-  '0%': { transform: [{ scale: 1 }] },
-  '50%': { transform: [{ scale: 1.08 }] },
-  '100%': { transform: [{ scale: 1 }] },
-};
+import { MicrophonePulse } from './MicrophonePulse';
 
 interface MicrophoneButtonProps {
   readonly speak: SpeakStageStore;
@@ -39,12 +30,7 @@ export const MicrophoneButton = observer(function MicrophoneButton({
   const isAwaitingPress = !isListening && outcome === null;
   const isMatched = outcome === 'matched';
   return (
-    <LoopAnimation
-      keyframes={pulse}
-      durationMs={PULSE_DURATION_MS}
-      isPlaying={isAwaitingPress}
-      style={{ margin }}
-    >
+    <MicrophonePulse isPlaying={isAwaitingPress} margin={margin}>
       {isListening && (
         <>
           <InputLevelRing speak={speak} minScale={1.46} maxScale={1.9} opacity={0.4} />
@@ -61,6 +47,6 @@ export const MicrophoneButton = observer(function MicrophoneButton({
         isPointedAt={isAwaitingPress && idlePrompt.isHandVisible}
         onPress={speak.pressMicrophone}
       />
-    </LoopAnimation>
+    </MicrophonePulse>
   );
 });

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 
 import type { MascotPose } from '../../../components/mascot/mascotPoses';
 import type { SpeakStageStore } from '../../../stores/levelPlay/SpeakStageStore';
-import { useStores } from '../../../stores/useStores';
 import { ControlPanel } from '../ControlPanel';
 import type { LevelPlayProps } from '../levelPlayProps';
 import { ReplayButton } from '../ReplayButton';
@@ -14,14 +13,12 @@ import { MicrophoneButton } from './MicrophoneButton';
 export const SpeakControls = observer(function SpeakControls({
   levelPlay,
 }: LevelPlayProps): ReactElement {
-  const { voice } = useStores();
   const layout = usePlayLayout('speak');
-  const { buttonSize, mainButtonSize, gap } = layout;
-  const microphoneSize = mainButtonSize * 1.17;
+  const { buttonSize, microphoneSize, gap } = layout;
   return (
     <ControlPanel
       layout={layout}
-      mascotPose={getMascotPose(levelPlay.speak, voice.isSpeaking)}
+      mascotPose={getMascotPose(levelPlay.speak)}
       buttonsWidth={microphoneSize + 3 * gap + buttonSize}
     >
       <MicrophoneButton speak={levelPlay.speak} size={microphoneSize} margin={gap} />
@@ -30,9 +27,8 @@ export const SpeakControls = observer(function SpeakControls({
   );
 });
 
-function getMascotPose(speak: SpeakStageStore, isSpeaking: boolean): MascotPose {
+function getMascotPose(speak: SpeakStageStore): MascotPose | undefined {
   if (speak.outcome === 'matched') return 'cheering';
   if (speak.isListening) return 'listening';
-  if (speak.missCount > 0) return 'encouraging';
-  return isSpeaking ? 'speaking' : 'idle';
+  return speak.missCount > 0 ? 'encouraging' : undefined;
 }

@@ -5,19 +5,13 @@ import { StyleSheet } from 'react-native';
 import { ChildText } from '../../../components/ChildText';
 import { Decoration } from '../../../components/Decoration';
 import { Entrance } from '../../../components/Entrance';
-import {
-  accents,
-  colors,
-  radii,
-  shadows,
-  spacing,
-  textButtonAccent,
-} from '../../../components/theme';
+import { accents, colors, radii, shadows, textButtonAccent } from '../../../components/theme';
 import type { Size } from '../../../domain/touch/glyphViewport';
 import { useStores } from '../../../stores/useStores';
 import { SparkleBurst } from '../SparkleBurst';
 
 const SPARKLE_DURATION_MS = 1400;
+const FONT_SIZE_RATIO = 0.07;
 
 interface SpeakPraiseProps {
   readonly cardSize: Size;
@@ -29,13 +23,14 @@ export const SpeakPraise = observer(function SpeakPraise({
 }: SpeakPraiseProps): ReactElement {
   const { currentUtterance } = useStores().voice;
   const shorterSide = Math.min(cardSize.width, cardSize.height);
-  const fontSize = shorterSide * 0.08;
+  const fontSize = shorterSide * FONT_SIZE_RATIO;
+  const bannerStyle = { height: 2 * fontSize, bottom: -fontSize, paddingHorizontal: fontSize };
   return (
     <>
       <Decoration style={styles.outline} />
-      <SparkleBurst radius={shorterSide * 0.48} durationMs={SPARKLE_DURATION_MS} />
+      <SparkleBurst size={shorterSide} durationMs={SPARKLE_DURATION_MS} />
       {currentUtterance !== null && (
-        <Entrance style={[styles.banner, { bottom: -1.25 * fontSize }]}>
+        <Entrance style={[styles.banner, bannerStyle]}>
           <ChildText fontSize={fontSize} color={colors.onAccent}>
             {currentUtterance}
           </ChildText>
@@ -50,8 +45,7 @@ const styles = StyleSheet.create({
   banner: {
     position: 'absolute',
     alignSelf: 'center',
-    paddingVertical: spacing.sm,
-    paddingHorizontal: spacing.xl,
+    justifyContent: 'center',
     borderRadius: radii.pill,
     backgroundColor: textButtonAccent.fill,
     boxShadow: shadows.badge,

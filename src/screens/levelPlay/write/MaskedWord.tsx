@@ -2,11 +2,11 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import Svg, { G } from 'react-native-svg';
 
+import { GlyphPath } from '../../../components/GlyphPath';
+import { StrokePath } from '../../../components/StrokePath';
 import { accents, colors } from '../../../components/theme';
 import { getGlyph, RULED_LINES } from '../../../domain/ink/glyphTable';
 import { canvasColors } from '../canvas/canvasStyle';
-import { GlyphPath } from '../canvas/GlyphPath';
-import { StrokePath } from '../canvas/StrokePath';
 
 import type { WordProgressProps } from './WordProgress';
 

@@ -14,14 +14,17 @@ import { WordProgress } from './WordProgress';
 
 /** With less width for each character, in dp, the word takes the room of the picture. */
 const MIN_CHARACTER_WIDTH = 18;
+/** Fractions of the bar's height. */
+const PICTURE_SIZE_RATIO = 0.58;
+const WORD_HEIGHT_RATIO = 0.68;
 
 export const WordBar = observer(function WordBar({ levelPlay }: LevelPlayProps): ReactElement {
   const { level, write } = levelPlay;
-  const { buttonSize, wordBarWidth: width, wordBarHeight: height } = usePlayLayout('write');
+  const { buttonSize, gap, wordBarWidth: width, wordBarHeight: height } = usePlayLayout('write');
   const isFromMemory = write.guideStyle === 'hidden';
 
-  const pictureSize = height * 0.58;
-  const fullWidth = width - buttonSize - 2 * spacing.sm - spacing.lg;
+  const pictureSize = height * PICTURE_SIZE_RATIO;
+  const fullWidth = width - buttonSize - 2 * spacing.sm - 2 * gap;
   const widthBesidePicture = fullWidth - pictureSize - spacing.md;
   // The picture of a custom word is its first letter, which would read as part of the word.
   const hasPicture =
@@ -41,7 +44,7 @@ export const WordBar = observer(function WordBar({ levelPlay }: LevelPlayProps):
         <Word
           canvas={write.canvas}
           maxWidth={hasPicture ? widthBesidePicture : fullWidth}
-          maxHeight={height * 0.7}
+          maxHeight={height * WORD_HEIGHT_RATIO}
         />
       </View>
     </View>
@@ -52,9 +55,7 @@ const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
-    paddingLeft: spacing.sm,
-    paddingRight: spacing.lg,
+    paddingHorizontal: spacing.sm,
     borderRadius: radii.pill,
     backgroundColor: colors.surface,
     boxShadow: shadows.badge,

@@ -21,7 +21,7 @@ export const WriteStage = observer(function WriteStage({
     <StageFrame
       stage="write"
       wordBar={<WordBar levelPlay={levelPlay} />}
-      trailingButton={
+      trailingItem={
         <ChildButton
           accessibilityLabel={levelPlayStrings.clear}
           icon={EraserIcon}

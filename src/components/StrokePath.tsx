@@ -1,7 +1,11 @@
 import type { ReactElement } from 'react';
 import { Path, type PathProps } from 'react-native-svg';
 
-import { roundStrokeProps } from './canvasStyle';
+export const roundStrokeProps = {
+  fill: 'none',
+  strokeLinecap: 'round',
+  strokeLinejoin: 'round',
+} as const;
 
 export function StrokePath(pathProps: PathProps): ReactElement {
   return <Path {...roundStrokeProps} {...pathProps} />;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { PathProps } from 'react-native-svg';
 
-import { getGlyph } from '../../../domain/ink/glyphTable';
+import { getGlyph } from '../domain/ink/glyphTable';
 
 import { StrokePath } from './StrokePath';
 
