@@ -65,13 +65,13 @@ export const reportStates: AppState[] = createAdultStates(allTopicsSteps, [
       writingSamples: { 'alphabet-b': { first: buildWritingSample('B') } },
     },
     steps: [/^Alphabet/, /^Letter B/],
-    expectedText: samples.latest.placeholder,
+    expectedText: samples.latest.placeholder.message,
   },
   {
     name: 'level-report-skipped',
     options: playedDevice,
     steps: [/^Numbers/, /^Number 3/],
-    expectedText: samples.first.placeholder,
+    expectedText: samples.first.placeholder.message,
   },
   {
     name: 'level-report-unplayed',

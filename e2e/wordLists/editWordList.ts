@@ -38,8 +38,10 @@ export async function openStoredList(page: Page, words: StoredWords): Promise<vo
 
 /** Rows mount as the list scrolls, so this scrolls until the last of `rowCount` is in view. */
 export async function scrollToLastRow(page: Page, rowCount: number): Promise<void> {
+  const footer = page.getByText(/^Paste a list$|Start another list/);
   await expect(async () => {
-    await page.getByText(/^Paste a list$|Start another list/).scrollIntoViewIfNeeded();
-    await expect(getField(page, `Word ${rowCount}`)).toBeInViewport({ timeout: 500 });
-  }).toPass();
+    await footer.scrollIntoViewIfNeeded();
+    await expect(getField(page, `Word ${rowCount}`)).toBeInViewport({ timeout: 100 });
+  }).toPass({ intervals: [100] });
+  await footer.scrollIntoViewIfNeeded();
 }

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { PREPARATION_TIMEOUT_MS } from '../../src/stores/WorksheetStore';
 import { advanceTime } from '../support/app/advanceTime';
@@ -8,14 +8,12 @@ import { pressBack } from '../support/app/pressBack';
 import { pressButton, pressControl } from '../support/app/pressButton';
 import { renderApp } from '../support/app/renderApp';
 import { getPrintedCaptions } from '../support/getPrintedCaptions';
+import { openParentsCorner } from '../support/parents/openParentsCorner';
 import { openWordLists } from '../support/wordLists/editWordList';
 
 async function openAlphabetSheets(options?: DeviceOptions) {
   const services = await renderApp(options);
-  await pressButton('Grown-ups');
-  await passGate();
-  await pressButton(/^Alphabet/);
-  await pressButton('Print tracing sheets');
+  await openParentsCorner(/^Alphabet/, 'Print tracing sheets');
   return services;
 }
 
@@ -44,11 +42,25 @@ test('prints nothing after a wrong gate answer', async () => {
   expect(documentPrinter.printedDocuments).toEqual([]);
 });
 
-test('selects the free letters and explains the locked ones', async () => {
+test('starts with the free letters selected', async () => {
   await openAlphabetSheets();
 
   expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(16);
+});
+
+test('says how many levels are locked', async () => {
+  await openAlphabetSheets();
+
   expect(screen.getByText(/^10 levels are locked/)).toBeOnTheScreen();
+});
+
+test('adds the levels that a purchase unlocks to the selection', async () => {
+  const { billing } = await openAlphabetSheets();
+  await pressControl(screen.getByRole('checkbox', { name: 'C' }));
+
+  await act(async () => billing.approvePurchase());
+
+  expect(screen.getByText('25 of 26 selected')).toBeOnTheScreen();
 });
 
 test('cannot print an empty selection', async () => {

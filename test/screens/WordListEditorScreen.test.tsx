@@ -123,6 +123,15 @@ describe('pasting', () => {
     expect(getRowTexts()).toEqual(['Mia', 'cat', 'ice cream', 'Sam']);
   });
 
+  test('the preview counts the entries that are not valid words', async () => {
+    await openNewList();
+    await pressButton('Paste a list');
+
+    await enterText('Words to add', 'cat, 3D, Words for this week');
+
+    expect(screen.getByText('2 to fix after adding')).toBeOnTheScreen();
+  });
+
   test('an invalid entry becomes a row with its error', async () => {
     await openNewList();
     await pressButton('Paste a list');

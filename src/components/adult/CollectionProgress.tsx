@@ -14,6 +14,8 @@ import { AdultText } from './AdultText';
 import { useIsLargeText } from './useIsLargeText';
 
 const TILE_SIZE = 44;
+const CATEGORY_ICON_SIZE = 32;
+const MAX_CATEGORY_ICON_WIDTH = 38;
 
 interface CollectionProgressProps {
   readonly title: string;
@@ -41,7 +43,11 @@ export function CollectionProgress({
     <View style={styles.row}>
       {!isLargeText && (
         <View style={[styles.tile, { backgroundColor: accent.background }]}>
-          <CollectionIcon collection={collection} size={isList ? TILE_SIZE : 32} maxWidth={38} />
+          <CollectionIcon
+            collection={collection}
+            size={isList ? TILE_SIZE : CATEGORY_ICON_SIZE}
+            maxWidth={MAX_CATEGORY_ICON_WIDTH}
+          />
         </View>
       )}
       <View style={styles.middle}>
@@ -49,7 +55,7 @@ export function CollectionProgress({
           <AdultText variant="label" style={styles.title}>
             {title}
           </AdultText>
-          <AdultText variant="caption">
+          <AdultText variant="caption" style={styles.fraction}>
             {reportStrings.formatFraction(completedLevelCount, collection.levels.length)}
           </AdultText>
         </View>
@@ -90,6 +96,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   title: { flexShrink: 1 },
+  fraction: { flexShrink: 0 },
   bar: { height: 8, borderRadius: radii.pill, backgroundColor: colors.faintGuide },
   stars: { minWidth: 46, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

@@ -18,7 +18,7 @@ export function MediaRow({ media, accessory, ...textProps }: MediaRowProps): Rea
   return (
     <View style={styles.container}>
       <View style={styles.row}>
-        {media}
+        <View style={accessory === undefined && styles.topAligned}>{media}</View>
         <View style={styles.middle}>{!isLargeText && <TitledText {...textProps} />}</View>
         {accessory}
       </View>
@@ -30,5 +30,6 @@ export function MediaRow({ media, accessory, ...textProps }: MediaRowProps): Rea
 const styles = StyleSheet.create({
   container: { gap: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  topAligned: { alignSelf: 'flex-start' },
   middle: { flex: 1 },
 });

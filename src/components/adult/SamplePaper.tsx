@@ -15,11 +15,20 @@ interface SamplePaperProps {
 
 /** Shows `sample` on ruled paper, or the gray guide of `word` if there is no sample. */
 export function SamplePaper({ sample, word, height }: SamplePaperProps): ReactElement {
-  if (sample !== undefined) return <WritingPaper strokes={expandInk(sample.ink)} height={height} />;
+  if (sample !== undefined) {
+    return <WritingPaper word={word} strokes={expandInk(sample.ink)} height={height} />;
+  }
 
   const guideGlyphs = [...word].map((character) => ({
     character,
     strokes: character === ' ' ? [] : getGuideStrokes(character),
   }));
-  return <WritingPaper strokes={[]} faintStrokes={layOutInkLine(guideGlyphs)} height={height} />;
+  return (
+    <WritingPaper
+      word={word}
+      strokes={[]}
+      faintStrokes={layOutInkLine(guideGlyphs)}
+      height={height}
+    />
+  );
 }

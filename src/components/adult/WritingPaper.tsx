@@ -12,8 +12,11 @@ import { colors, radii } from '../theme';
 const STROKE_WIDTH = 9;
 const MARGIN = 22;
 const RULE_OVERHANG = 600;
+/** As a fraction of the ink's width, so that a long word also stays clear of the sides. */
+const MIN_SIDE_MARGIN_RATIO = 0.07;
 
 interface WritingPaperProps {
+  readonly word: string;
   /** Drawn in ink. */
   readonly strokes: readonly Stroke[];
   /** Drawn in gray, under `strokes`. */
@@ -23,15 +26,19 @@ interface WritingPaperProps {
 
 /** One line of writing on ruled paper, scaled to fit `height` and the parent view's width. */
 export function WritingPaper({
+  word,
   strokes,
   faintStrokes = [],
   height,
 }: WritingPaperProps): ReactElement {
   const bounds = getInkBounds([...faintStrokes, ...strokes]);
-  const left = bounds.minX - MARGIN;
-  const width = bounds.width + 2 * MARGIN;
+  const sideMargin = Math.max(MARGIN, bounds.width * MIN_SIDE_MARGIN_RATIO);
+  // Every lower-case word has room for descenders, so that "cat" and "dog" have the same scale.
+  const minBottom = /[a-z]/.test(word) ? RULED_LINES.descender : RULED_LINES.baseline;
+  const left = bounds.minX - sideMargin;
+  const width = bounds.width + 2 * sideMargin;
   const top = Math.min(bounds.minY, RULED_LINES.top) - MARGIN;
-  const bottom = Math.max(bounds.minY + bounds.height, RULED_LINES.baseline) + MARGIN;
+  const bottom = Math.max(bounds.minY + bounds.height, minBottom) + MARGIN;
   // The view can be wider than the view box, so the rules extend beyond the box.
   const formatRule = (y: number): string =>
     `M${left - RULE_OVERHANG} ${y}h${width + 2 * RULE_OVERHANG}`;

@@ -2,5 +2,6 @@
 export const virtualizationProps = {
   initialNumToRender: 4,
   maxToRenderPerBatch: 2,
+  updateCellsBatchingPeriod: 16,
   windowSize: 3,
 } as const;

@@ -2,7 +2,7 @@
 export const aboutStrings = {
   title: 'About and privacy',
   headline: 'Private by design',
-  summary: 'No ads, no accounts and no analytics',
+  summary: 'No ads, accounts or analytics',
   privacyTitle: 'Privacy',
   privacyTopics: {
     voice: {
@@ -23,7 +23,7 @@ export const aboutStrings = {
     internet: {
       title: 'When the internet is used',
       message:
-        'To download the handwriting model from Google and, on Android, a speech pack. Your app store handles buying and restoring, so the app never sees payment details. A tracing sheet goes only to the printer you choose.',
+        'To download the handwriting model from Google and, on some devices, a speech pack. Your app store handles buying and restoring, so the app never sees payment details. A tracing sheet goes only to the printer you choose.',
     },
   },
   openPolicy: 'Read the privacy policy',

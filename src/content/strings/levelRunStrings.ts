@@ -6,7 +6,7 @@ export function describeSpeaking({ speakOutcome, speakAttempts }: LevelRun): str
     case 'matched':
       return `Said it ${describeAttemptCount(speakAttempts)}.`;
     case 'fallback':
-      return 'Pip could not make out the word. A quiet room often helps.';
+      return 'The app could not make out the word. A quiet room often helps.';
     case 'skipped':
       return 'The app was not listening, so no star was lost.';
   }

@@ -2,7 +2,7 @@ export const microphoneStrings = {
   statuses: {
     notAsked: {
       title: 'Microphone is not set up',
-      message: 'Allow it so that Pip can hear your child say each word.',
+      message: 'Allow it so that the app can hear your child say each word.',
     },
     on: {
       title: 'Microphone is on',
@@ -17,9 +17,9 @@ export const microphoneStrings = {
       message: 'This free download lets the device recognize speech without the internet.',
     },
     unsupported: {
-      title: 'Not available on this device',
+      title: 'Speaking is skipped',
       message:
-        'It cannot recognize English offline, so speaking is skipped and no stars are lost. A system update may help. An iPhone or iPad also needs Siri or Dictation turned on.',
+        'This device cannot recognize English offline. Turning on dictation or updating the system may help. No stars are lost.',
     },
   },
   setUp: 'Set up microphone',
@@ -33,7 +33,7 @@ export const microphoneStrings = {
     title: 'Microphone',
     explanation: {
       title: 'Let Pip hear your child',
-      message: 'Your child says each word aloud. Next, your device asks to use the microphone.',
+      message: 'Pip the parrot listens to each word. Next, your device asks to use the microphone.',
     },
     promises: [
       'Listens only in the speaking step',

@@ -6,7 +6,7 @@ export const purchaseStrings = {
   buyFullVersion: 'Buy Full Version',
   fullVersionSummary: `All ${levelCount} levels, one payment`,
   title: `Unlock all ${levelCount} levels`,
-  description: 'Every letter, number and word, for good.',
+  description: 'Every letter, number and word, forever.',
   benefits: ['One payment, no subscription', 'No ads and no account', 'Works without the internet'],
   formatBuy: (displayPrice: string): string => `Buy for ${displayPrice}`,
   loading: 'Getting the price…',

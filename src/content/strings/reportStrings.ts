@@ -25,12 +25,15 @@ export const reportStrings = {
     first: {
       title: 'First',
       replayLabel: 'Replay first writing',
-      placeholder: 'Appears when your child writes it',
+      placeholder: {
+        title: 'Not written yet',
+        message: 'Your child’s own writing will appear here.',
+      },
     },
     latest: {
       title: 'Latest',
       replayLabel: 'Replay latest writing',
-      placeholder: 'Appears when they write it again',
+      placeholder: { title: 'Latest', message: 'Appears when they write it again' },
     },
   },
   lastRunTitle: 'How it went last time',

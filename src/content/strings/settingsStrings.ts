@@ -29,19 +29,19 @@ export const settingsStrings = {
   },
   leftHanded: {
     label: 'Left-handed layout',
-    caption: 'Moves the buttons to the left side.',
+    caption: 'Puts the writing buttons on the left.',
   },
   speechRate: { title: 'Voice speed', slow: 'Slow', normal: 'Normal' },
   missingVoice: {
     title: 'No offline English voice',
-    ios: 'Pip cannot speak until you add one. In the Settings app, open Accessibility, Spoken Content (or Read & Speak), Voices, and download an English voice.',
+    ios: 'The app cannot speak until you add one. In the Settings app, open Accessibility, Spoken Content (or Read & Speak), Voices, and download an English voice.',
     android:
-      'Pip cannot speak until you add one. In the Settings app, search for “Text-to-speech”, open the engine’s settings and install English voice data.',
+      'The app cannot speak until you add one. In the Settings app, search for “Text-to-speech”, open the engine’s settings and install English voice data.',
   },
   microphoneTitle: 'Microphone',
   speaking: {
     label: 'Speaking practice',
-    caption: 'Turn it off for a speech delay or a quiet room. No stars are lost.',
+    caption: 'Turn it off for a speech delay or a quiet room. Stars are not affected.',
   },
   reset: {
     title: 'Start over',

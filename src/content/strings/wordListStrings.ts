@@ -1,9 +1,5 @@
 import type { ListFormMessages } from '../../domain/wordLists/createListFormSchema';
-import {
-  MAX_HINT_LENGTH,
-  MAX_PASTE_LENGTH,
-  MAX_WORD_COUNT,
-} from '../../domain/wordLists/wordListLimits';
+import { MAX_PASTE_LENGTH, MAX_WORD_COUNT } from '../../domain/wordLists/wordListLimits';
 
 import { formatCount } from './formatCount';
 
@@ -11,7 +7,9 @@ const wordCountLimit = `A list holds up to ${MAX_WORD_COUNT} words.`;
 
 export const wordListsStrings = {
   title: 'My Word Lists',
-  introduction: 'Your child plays these under My Words.',
+  introduction: 'Your child taps My Words to play these.',
+  /** Five letters, one for each tile of the picture. */
+  emptySampleWord: 'WORDS',
   emptyTitle: 'Add the words that matter',
   emptyMessage:
     'Family names, pets or this week’s spelling words. Each one becomes a level to hear, say and write.',
@@ -47,9 +45,9 @@ export const editorStrings = {
   formatAddHintLabel: (position: number): string => `Change how word ${position} sounds`,
   hint: 'Sounds like',
   formatHintLabel: (position: number): string => `Word ${position} sounds like`,
-  hintPlaceholder: 'Spell the sound',
+  hintPlaceholder: 'Type it as you say it',
   formatHintSummary: (hint: string): string => `Sounds like “${hint}”`,
-  hintHelp: `Such as “neev” for Niamh. Up to ${MAX_HINT_LENGTH} characters.`,
+  hintHelp: 'Such as “neev” for Niamh.',
   formatSuggestion: (spelling: string): string => `Use “${spelling}”`,
   addWord: 'Add a word',
   listFull: `${wordCountLimit} Start another list for more.`,
@@ -69,6 +67,7 @@ export const pasteStrings = {
   placeholder: '1. cat\n2. dog\n3. ice cream',
   discardMessage: 'These words haven’t been added to the list yet.',
   found: 'Words found',
+  formatInvalidCount: (wordCount: number): string => `${wordCount} to fix after adding`,
   formatAddLabel: (wordCount: number): string =>
     wordCount === 0 ? 'Add words' : `Add ${formatCount(wordCount, 'word')}`,
   tooLong: `You can paste up to ${MAX_PASTE_LENGTH.toLocaleString('en-US')} characters. Copy only the words.`,

@@ -1,7 +1,7 @@
 export const worksheetStrings = {
   title: 'Tracing sheets',
   formatPreviewLabel: (text: string): string => `Preview of the row for ${text}`,
-  previewCaption: 'One row per level, on US Letter or A4.',
+  previewCaption: 'Four levels per page, on US Letter or A4.',
   formatSelectedCount: (selectedCount: number, levelCount: number): string =>
     `${selectedCount} of ${levelCount} selected`,
   selectAll: 'Select all',

@@ -1,6 +1,5 @@
-import { findInvalidCharacter } from './findInvalidCharacter';
+import { isValidWord } from './isValidWord';
 import { normalizeWord } from './normalizeWord';
-import { MAX_WORD_LENGTH } from './wordListLimits';
 
 const COMBINING_ACCENT_PATTERN = /[\u0300-\u036F]/g;
 const HYPHEN_PATTERN = /[-\u2010-\u2015]/g;
@@ -24,9 +23,5 @@ export function suggestSpelling(text: string): string | null {
       .replace(SILENT_PUNCTUATION_PATTERN, '')
       .replace(/./g, (character) => transliterations[character] ?? character),
   );
-  const isValid =
-    spelling !== '' &&
-    spelling.length <= MAX_WORD_LENGTH &&
-    findInvalidCharacter(spelling) === undefined;
-  return isValid && spelling !== word ? spelling : null;
+  return isValidWord(spelling) && spelling !== word ? spelling : null;
 }

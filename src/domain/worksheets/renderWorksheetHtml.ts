@@ -17,7 +17,7 @@ interface Worksheet {
 const STYLE_SHEET = `
 @page { margin: 12mm; }
 * { box-sizing: border-box; margin: 0; }
-body { color: ${worksheetPalette.text}; font: 10.5pt ui-rounded, system-ui, sans-serif; }
+body { padding: 0 0.5mm; color: ${worksheetPalette.text}; font: 10.5pt ui-rounded, system-ui, sans-serif; }
 header { margin-bottom: 4mm; }
 .heading { display: flex; align-items: baseline; gap: 5mm; margin-bottom: 1.5mm; }
 h1 { flex: 1; min-width: 0; font-size: 19pt; line-height: 1.1; white-space: pre-wrap; overflow-wrap: anywhere; }

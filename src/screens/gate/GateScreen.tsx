@@ -17,6 +17,8 @@ import { Keypad } from './Keypad';
 
 /** Below this height in dp, the padlock is left out and the keys are shorter. */
 const MIN_FULL_LAYOUT_HEIGHT = 730;
+const KEY_HEIGHT = 76;
+const COMPACT_KEY_HEIGHT = 64;
 
 export function GateScreen({ gate }: { readonly gate: GateStore }): ReactElement {
   const { navigation } = useStores();
@@ -41,7 +43,7 @@ export function GateScreen({ gate }: { readonly gate: GateStore }): ReactElement
           </View>
           <AnswerDisplay gate={gate} />
           <Keypad
-            keyHeight={isCompact ? 64 : 76}
+            keyHeight={isCompact ? COMPACT_KEY_HEIGHT : KEY_HEIGHT}
             onDigit={gate.enterDigit}
             onDelete={gate.deleteDigit}
             onConfirm={gate.submitAnswer}

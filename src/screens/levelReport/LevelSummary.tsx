@@ -11,6 +11,10 @@ import { reportStrings } from '../../content/strings/reportStrings';
 import type { Level } from '../../domain/levels/level';
 import type { Progress } from '../../domain/progress/progress';
 
+/** A custom word's letter tile covers the whole frame. */
+const FRAME_SIZE = 76;
+const PICTURE_SIZE = 60;
+
 interface LevelSummaryProps {
   readonly level: Level;
   readonly progress: Progress | undefined;
@@ -24,7 +28,7 @@ export function LevelSummary({ level, progress, isLocked }: LevelSummaryProps): 
   return (
     <AdultCard style={styles.card}>
       <View style={[styles.picture, { backgroundColor: accent.background }]}>
-        <LevelPicture level={level} size={60} />
+        <LevelPicture level={level} size={level.kind === 'custom' ? FRAME_SIZE : PICTURE_SIZE} />
       </View>
       <View style={styles.details}>
         <View accessible role="img" accessibilityLabel={reportStrings.formatStarCount(starCount)}>
@@ -42,6 +46,12 @@ export function LevelSummary({ level, progress, isLocked }: LevelSummaryProps): 
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  picture: { padding: spacing.sm, borderRadius: radii.control },
+  picture: {
+    width: FRAME_SIZE,
+    height: FRAME_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.adultCard,
+  },
   details: { flex: 1, gap: spacing.xs },
 });

@@ -14,6 +14,8 @@ import { SampleReplay } from './SampleReplay';
 
 /** A longer word is too small to read in half of a phone's width. */
 const MAX_SIDE_BY_SIDE_WORD_LENGTH = 5;
+const PAPER_HEIGHT = 124;
+const LARGE_PAPER_HEIGHT = 210;
 
 interface SampleComparisonProps {
   readonly word: string;
@@ -29,7 +31,7 @@ export function SampleComparison({
   const { isTablet } = useSafeAreaSize();
   const isLargeText = useIsLargeText();
   const isSideBySide = isTablet || (!isLargeText && word.length <= MAX_SIDE_BY_SIDE_WORD_LENGTH);
-  const paperHeight = isTablet ? 210 : 124;
+  const paperHeight = isTablet || firstSample === undefined ? LARGE_PAPER_HEIGHT : PAPER_HEIGHT;
 
   const renderPanel = (
     name: 'first' | 'latest',
@@ -41,6 +43,7 @@ export function SampleComparison({
         {sample ? (
           <SampleReplay
             sample={sample}
+            word={word}
             title={title}
             replayLabel={replayLabel}
             paperHeight={paperHeight}
@@ -48,7 +51,7 @@ export function SampleComparison({
         ) : (
           <>
             <SamplePaper sample={undefined} word={word} height={paperHeight} />
-            <TitledText title={title} message={placeholder} />
+            <TitledText {...placeholder} />
           </>
         )}
       </View>
@@ -59,7 +62,7 @@ export function SampleComparison({
     <Section title={reportStrings.writingTitle}>
       <View style={[styles.panels, isSideBySide && styles.row]}>
         {renderPanel('first', firstSample)}
-        {renderPanel('latest', latestSample)}
+        {firstSample && renderPanel('latest', latestSample)}
       </View>
     </Section>
   );

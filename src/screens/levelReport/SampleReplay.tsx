@@ -14,6 +14,7 @@ import { useInkReplay } from './useInkReplay';
 
 interface SampleReplayProps {
   readonly sample: WritingSample;
+  readonly word: string;
   readonly title: string;
   readonly replayLabel: string;
   readonly paperHeight: number;
@@ -22,6 +23,7 @@ interface SampleReplayProps {
 /** A dated writing sample, with a button that redraws it stroke by stroke. */
 export function SampleReplay({
   sample,
+  word,
   title,
   replayLabel,
   paperHeight,
@@ -32,7 +34,12 @@ export function SampleReplay({
   const { visibleStrokes, startReplay } = useInkReplay(strokes);
   return (
     <>
-      <WritingPaper strokes={visibleStrokes} faintStrokes={strokes} height={paperHeight} />
+      <WritingPaper
+        word={word}
+        strokes={visibleStrokes}
+        faintStrokes={strokes}
+        height={paperHeight}
+      />
       <View style={styles.caption}>
         <View style={styles.texts}>
           <TitledText title={title} message={date} />

@@ -4,7 +4,8 @@ import { type ReactElement, useEffect } from 'react';
 import { AdultScreen } from '../../components/adult/AdultScreen';
 import { AdultScrollView } from '../../components/adult/AdultScrollView';
 import { CheckList } from '../../components/adult/CheckList';
-import { EmptyState } from '../../components/adult/EmptyState';
+import { Headline } from '../../components/adult/Headline';
+import { MascotScene } from '../../components/adult/MascotScene';
 import { NoticeBanner } from '../../components/adult/NoticeBanner';
 import { microphoneStrings } from '../../content/strings/microphoneStrings';
 import { useStores } from '../../stores/useStores';
@@ -26,8 +27,10 @@ export const MicrophoneSetupScreen = observer(function MicrophoneSetupScreen(): 
   return (
     <AdultScreen title={strings.title} backIcon="close" onBack={navigation.goBack}>
       <AdultScrollView isCentered>
-        <EmptyState
+        <MascotScene
           pose={status === 'off' || status === 'unsupported' ? 'writing' : 'listening'}
+        />
+        <Headline
           {...(status === 'notAsked' ? strings.explanation : microphoneStrings.statuses[status])}
         />
         {status === 'notAsked' && <CheckList items={strings.promises} />}

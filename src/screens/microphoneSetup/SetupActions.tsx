@@ -37,13 +37,16 @@ export const SetupActions = observer(function SetupActions(): ReactElement | nul
       return (
         <>
           {wasDownloadRequested && (
-            <NoticeBanner
-              tone="info"
-              message={strings.downloadPending}
-              action={{ label: strings.checkAgain, onPress: () => void microphone.refreshStatus() }}
-            />
+            <>
+              <NoticeBanner tone="info" message={strings.downloadPending} />
+              <AdultButton label={strings.checkAgain} onPress={microphone.refreshStatus} />
+            </>
           )}
-          <AdultButton label={strings.downloadSpeechPack} onPress={downloadSpeechPack} />
+          <AdultButton
+            variant={wasDownloadRequested ? 'secondary' : 'primary'}
+            label={strings.downloadSpeechPack}
+            onPress={downloadSpeechPack}
+          />
           {notNowButton}
         </>
       );

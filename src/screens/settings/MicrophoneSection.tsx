@@ -16,7 +16,7 @@ import { microphoneStrings } from '../../content/strings/microphoneStrings';
 import { settingsStrings } from '../../content/strings/settingsStrings';
 import { useStores } from '../../stores/useStores';
 
-import { SwitchRow } from './SwitchRow';
+import { PREVIEW_SIZE, SwitchRow } from './SwitchRow';
 import { useSetting } from './useSetting';
 
 const statusIcons = {
@@ -42,7 +42,11 @@ export const MicrophoneSection = observer(function MicrophoneSection(): ReactEle
       </SwitchRow>
       <View style={styles.divider} />
       <MediaRow
-        media={<IconDisc {...statusIcons[status]} />}
+        media={
+          <View style={styles.statusIcon}>
+            <IconDisc {...statusIcons[status]} />
+          </View>
+        }
         {...microphoneStrings.statuses[status]}
       />
       {status === 'notAsked' || status === 'speechPackMissing' ? (
@@ -62,5 +66,6 @@ export const MicrophoneSection = observer(function MicrophoneSection(): ReactEle
 });
 
 const styles = StyleSheet.create({
+  statusIcon: { width: PREVIEW_SIZE, alignItems: 'center' },
   divider: { height: 1, backgroundColor: colors.border },
 });

@@ -42,7 +42,7 @@ export const SpeechRateSection = observer(function SpeechRateSection(): ReactEle
       onPress={() => selectRate(speechRate)}
       style={({ pressed }) => [styles.end, pressed && pressStyles.pressed]}
     >
-      <Picture name={pictureName} size={40} />
+      <Picture name={pictureName} size={controlSizes.adult} />
       <AdultText
         variant="label"
         color={speechRate === selectedRate ? colors.adultPrimary : colors.secondaryText}

@@ -7,7 +7,7 @@ import { colors, radii } from '../../components/theme';
 
 import { SwitchIndicator } from './SwitchIndicator';
 
-const PREVIEW_SIZE = 64;
+export const PREVIEW_SIZE = 64;
 
 interface SwitchRowProps {
   readonly label: string;

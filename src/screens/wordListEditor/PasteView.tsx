@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AdultButton } from '../../components/adult/AdultButton';
 import { AdultScreen } from '../../components/adult/AdultScreen';
@@ -7,12 +7,13 @@ import { AdultScrollView } from '../../components/adult/AdultScrollView';
 import { AdultText } from '../../components/adult/AdultText';
 import { NoticeBanner } from '../../components/adult/NoticeBanner';
 import { SectionTitle } from '../../components/adult/SectionTitle';
-import { accents, radii, spacing } from '../../components/theme';
+import { spacing } from '../../components/theme';
 import { pasteStrings } from '../../content/strings/wordListStrings';
 import { evaluatePaste, type PasteResult } from '../../domain/wordLists/evaluatePaste';
 import { useStores } from '../../stores/useStores';
 
 import { DiscardGuard } from './DiscardGuard';
+import { PastePreview } from './PastePreview';
 import { TextField } from './TextField';
 
 interface PasteViewProps {
@@ -70,16 +71,7 @@ export function PasteView({
         <AdultText variant="caption" style={styles.help}>
           {pasteStrings.help}
         </AdultText>
-        {entries.length > 0 && <SectionTitle title={pasteStrings.found} />}
-        <View style={styles.entries}>
-          {entries.map((entry, index) => (
-            <View key={index} style={styles.entry}>
-              <AdultText variant="label" numberOfLines={1}>
-                {entry}
-              </AdultText>
-            </View>
-          ))}
-        </View>
+        {entries.length > 0 && <PastePreview entries={entries} />}
       </AdultScrollView>
       <DiscardGuard
         hasChanges={text.trim() !== ''}
@@ -104,12 +96,4 @@ function getErrorMessage(result: PasteResult): string | undefined {
 const styles = StyleSheet.create({
   help: { paddingHorizontal: spacing.xs },
   field: { height: 140 },
-  entries: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  entry: {
-    maxWidth: '100%',
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.xs,
-    borderRadius: radii.pill,
-    backgroundColor: accents.violet.background,
-  },
 });

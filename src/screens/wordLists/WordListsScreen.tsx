@@ -9,7 +9,8 @@ import { AdultScrollView } from '../../components/adult/AdultScrollView';
 import { AdultText } from '../../components/adult/AdultText';
 import { columnStyle } from '../../components/adult/columnStyle';
 import { ConfirmationDialog } from '../../components/adult/ConfirmationDialog';
-import { EmptyState } from '../../components/adult/EmptyState';
+import { Headline } from '../../components/adult/Headline';
+import { MascotScene } from '../../components/adult/MascotScene';
 import { virtualizationProps } from '../../components/adult/virtualizationProps';
 import { spacing } from '../../components/theme';
 import { wordListsStrings } from '../../content/strings/wordListStrings';
@@ -17,6 +18,12 @@ import type { LevelCollection } from '../../domain/levels/levelCollection';
 import { useStores } from '../../stores/useStores';
 
 import { WordListCard } from './WordListCard';
+
+const sampleTiles = [...wordListsStrings.emptySampleWord].map((name, order) => ({
+  name,
+  order,
+  iconAsset: null,
+}));
 
 export const WordListsScreen = observer(function WordListsScreen(): ReactElement {
   const { catalog, navigation, wordLists } = useStores();
@@ -36,7 +43,8 @@ export const WordListsScreen = observer(function WordListsScreen(): ReactElement
     >
       {catalog.lists.length === 0 ? (
         <AdultScrollView isCentered>
-          <EmptyState title={wordListsStrings.emptyTitle} message={wordListsStrings.emptyMessage} />
+          <MascotScene pose="writing" collections={sampleTiles} />
+          <Headline title={wordListsStrings.emptyTitle} message={wordListsStrings.emptyMessage} />
         </AdultScrollView>
       ) : (
         <FlatList

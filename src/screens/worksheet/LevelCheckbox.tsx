@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { AdultText } from '../../components/adult/AdultText';
@@ -10,6 +10,9 @@ import { colors, radii, spacing } from '../../components/theme';
 import type { Level } from '../../domain/levels/level';
 
 import type { LevelSelection } from './LevelSelection';
+
+/** Select all re-renders every checkbox, and the picture is most of one. */
+const MemoizedLevelPicture = memo(LevelPicture);
 
 interface LevelCheckboxProps {
   readonly level: Level;
@@ -33,7 +36,7 @@ export const LevelCheckbox = observer(function LevelCheckbox({
         pressed && pressStyles.pressed,
       ]}
     >
-      <LevelPicture level={level} size={40} />
+      <MemoizedLevelPicture level={level} size={40} />
       <AdultText variant="label" isCentered>
         {level.word}
       </AdultText>

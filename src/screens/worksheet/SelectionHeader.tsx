@@ -50,6 +50,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    paddingLeft: spacing.xs,
+    marginLeft: spacing.xs,
+    marginRight: -spacing.md,
   },
 });

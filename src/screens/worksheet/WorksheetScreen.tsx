@@ -17,6 +17,7 @@ import { SelectionHeader } from './SelectionHeader';
 const MIN_CELL_WIDTH = 72;
 const CELL_PADDING = 14;
 const CHARACTER_WIDTH = 10;
+const CAPITAL_WIDTH = 14;
 
 interface WorksheetScreenProps {
   readonly collection: CollectionStore;
@@ -29,7 +30,7 @@ export const WorksheetScreen = observer(function WorksheetScreen({
   const [selection] = useState(() => new LevelSelection(collection));
   const { content, playableLevels } = collection;
   const lockedLevelCount = content.levels.length - playableLevels.length;
-  const maxWordLength = Math.max(...content.levels.map((level) => level.word.length));
+  const maxWordWidth = Math.max(...content.levels.map(({ word }) => estimateWordWidth(word)));
 
   useEffect(() => () => worksheets.cancelPrint(), [worksheets]);
 
@@ -52,7 +53,7 @@ export const WorksheetScreen = observer(function WorksheetScreen({
     >
       <LevelGrid
         levels={playableLevels}
-        minCellWidth={Math.max(MIN_CELL_WIDTH, maxWordLength * CHARACTER_WIDTH + CELL_PADDING)}
+        minCellWidth={Math.max(MIN_CELL_WIDTH, maxWordWidth + CELL_PADDING)}
         renderLevel={(level) => <LevelCheckbox level={level} selection={selection} />}
         header={<SelectionHeader collection={collection} selection={selection} />}
         footer={lockedLevelCount > 0 ? lockedNotice : null}
@@ -60,3 +61,10 @@ export const WorksheetScreen = observer(function WorksheetScreen({
     </AdultScreen>
   );
 });
+
+function estimateWordWidth(word: string): number {
+  return [...word].reduce(
+    (width, character) => width + (/[A-Z]/.test(character) ? CAPITAL_WIDTH : CHARACTER_WIDTH),
+    0,
+  );
+}

@@ -3,15 +3,13 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import type { FakeServices } from '../../../dev/fakes/createFakeServices';
 import { advanceTime } from '../app/advanceTime';
 import type { DeviceOptions } from '../app/createDevice';
-import { passGate } from '../app/passGate';
 import { pressButton } from '../app/pressButton';
 import { renderApp } from '../app/renderApp';
+import { openParentsCorner } from '../parents/openParentsCorner';
 
 export async function openWordLists(options?: DeviceOptions): Promise<FakeServices> {
   const services = await renderApp(options);
-  await pressButton('Grown-ups');
-  await passGate();
-  await pressButton('My Word Lists');
+  await openParentsCorner('My Word Lists');
   return services;
 }
 
