@@ -1,5 +1,5 @@
 import { DotsSixVerticalIcon } from 'phosphor-react-native/src/icons/DotsSixVertical';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 
 import { colors, controlSizes } from '../../components/theme';
@@ -17,7 +17,11 @@ interface DragHandleProps {
   readonly onMove: (fromIndex: number, toIndex: number) => void;
 }
 
-export function DragHandle({ index, onDragStart, onMove }: DragHandleProps): ReactElement {
+export const DragHandle = memo(function DragHandle({
+  index,
+  onDragStart,
+  onMove,
+}: DragHandleProps): ReactElement {
   return (
     <Pressable
       role="button"
@@ -32,7 +36,7 @@ export function DragHandle({ index, onDragStart, onMove }: DragHandleProps): Rea
       <DotsSixVerticalIcon size={24} weight="bold" color={colors.secondaryText} />
     </Pressable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   handle: {

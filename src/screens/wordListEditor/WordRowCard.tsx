@@ -1,24 +1,20 @@
-import { SpeakerHighIcon } from 'phosphor-react-native/src/icons/SpeakerHigh';
-import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { memo, type ReactElement } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { AdultButton } from '../../components/adult/AdultButton';
 import { AdultCard } from '../../components/adult/AdultCard';
-import { IconButton } from '../../components/adult/IconButton';
-import { colors, controlSizes, shadows, spacing } from '../../components/theme';
+import { controlSizes, shadows, spacing } from '../../components/theme';
 import { editorStrings } from '../../content/strings/wordListStrings';
-import { getSpokenWord } from '../../domain/levels/getSpokenWord';
-import { type ListForm, toWordDraft } from '../../domain/wordLists/listForm';
+import type { ListForm } from '../../domain/wordLists/listForm';
 import { suggestSpelling } from '../../domain/wordLists/suggestSpelling';
-import { useStores } from '../../stores/useStores';
 
 import type { RowActions } from './createRowActions';
 import { DragHandle } from './DragHandle';
 import { FieldError } from './FieldError';
 import { FormField } from './FormField';
 import { HintField } from './HintField';
+import { RowButtons } from './RowButtons';
 import { useWordField } from './useWordField';
 
 interface WordRowCardProps {
@@ -38,14 +34,8 @@ export const WordRowCard = memo(function WordRowCard({
   onDragStart,
   onFocus,
 }: WordRowCardProps): ReactElement {
-  const { voice } = useStores();
   const { text, errorMessage, changeText, applySpelling } = useWordField(form, index, rowActions);
   const spelling = suggestSpelling(text);
-
-  const speakWord = (): void => {
-    const { text: word, spokenAs } = toWordDraft(form.getValues(`rows.${index}`));
-    void voice.speakUtterances([getSpokenWord({ word, spokenAs })]);
-  };
 
   return (
     <AdultCard style={[styles.card, isDragging && styles.draggedCard]}>
@@ -68,19 +58,11 @@ export const WordRowCard = memo(function WordRowCard({
           onSubmitEditing={() => rowActions.submitRow(index)}
           style={styles.field}
         />
-        <IconButton
-          icon={SpeakerHighIcon}
-          iconWeight="fill"
-          color={colors.adultPrimary}
-          accessibilityLabel={editorStrings.formatHearLabel(index + 1)}
-          isDisabled={text.trim() === ''}
-          onPress={speakWord}
-        />
-        <IconButton
-          icon={TrashIcon}
-          color={colors.secondaryText}
-          accessibilityLabel={editorStrings.formatDeleteLabel(index + 1)}
-          onPress={() => rowActions.deleteRow(index)}
+        <RowButtons
+          form={form}
+          index={index}
+          isBlank={text.trim() === ''}
+          onDelete={rowActions.deleteRow}
         />
       </View>
       <View style={styles.details}>
