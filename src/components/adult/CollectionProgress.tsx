@@ -52,7 +52,7 @@ export function CollectionProgress({
       )}
       <View style={styles.middle}>
         <View style={!isLargeText && styles.textRow}>
-          <AdultText variant="label" style={styles.title}>
+          <AdultText variant="label" numberOfLines={2} style={styles.title}>
             {title}
           </AdultText>
           <AdultText variant="caption" style={styles.fraction}>
