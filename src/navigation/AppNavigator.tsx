@@ -66,7 +66,11 @@ export const AppNavigator = observer(function AppNavigator({
         <Stack.Screen
           name="adult"
           component={StackScreen}
-          options={{ gestureEnabled: !navigation.isBackIntercepted }}
+          options={{
+            gestureEnabled: !navigation.isBackIntercepted,
+            // On by default since iOS 26, where it would take over the drag of a slider.
+            fullScreenGestureEnabled: false,
+          }}
           listeners={{ beforeRemove: closeSwipedScreen }}
         />
       </Stack.Navigator>
