@@ -118,3 +118,9 @@ html {
 .__expo_fast_refresh {
   display: none !important;
 }
+
+/* Keeps the scroll offset out of the editor rows' measured positions, as on a phone. */
+div:has([aria-label='List name']):not(:has([aria-label='Save'])) {
+  position: static;
+  transform: none;
+}
