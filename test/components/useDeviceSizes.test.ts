@@ -6,6 +6,7 @@ import { setWindowSize } from '../screens/setWindowSize';
 test.each([
   { device: 'the smallest phone', width: 360, height: 568, expectedSize: 72 },
   { device: 'a tablet', width: 820, height: 1180, expectedSize: 92 },
+  { device: 'a 7-inch tablet in landscape', width: 960, height: 600, expectedSize: 72 },
   { device: 'half of the smallest phone', width: 360, height: 284, expectedSize: 36 },
 ])('gives $device a size of $expectedSize', ({ width, height, expectedSize }) => {
   setWindowSize(width, height);

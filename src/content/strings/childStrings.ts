@@ -9,7 +9,7 @@ export const childStrings = {
   myWords: 'My Words',
   nextLevel: 'Next level',
   collectionComplete: 'You finished them all!',
-  renderError: 'Oops, I dropped my crayons!',
+  renderError: 'Oops, I dropped\nmy crayons!',
   setup: {
     greeting: 'Hello!',
     offline: 'Connect to the internet once to get started',

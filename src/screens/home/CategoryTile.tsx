@@ -45,7 +45,11 @@ export const CategoryTile = observer(function CategoryTile({
         <>
           <CollectionIcon collection={content} size={size} maxWidth={iconWidth} />
           {previewLevels.map((level) => (
-            <LevelPicture key={level.id} level={level} size={width * PREVIEW_WIDTH_RATIO} />
+            <LevelPicture
+              key={level.id}
+              level={level}
+              size={Math.min(size, width * PREVIEW_WIDTH_RATIO)}
+            />
           ))}
         </>
       )}

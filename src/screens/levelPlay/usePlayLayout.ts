@@ -14,7 +14,7 @@ const phoneSizes = {
   microphoneSize: 112,
   indicatorWidth: 166,
   wordBarHeight: 88,
-  sidePanelWidth: 200,
+  sidePanelWidth: 176,
 };
 
 const tabletSizes = {

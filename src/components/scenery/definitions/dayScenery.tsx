@@ -11,7 +11,7 @@ export const dayScenery: SceneryDefinition = {
   skyItems: [
     { shape: <Sun />, x: 0.1, y: 0.3, scale: 0.8, isTabletOnly: true },
     { shape: <Cloud opacity={0.8} />, x: 0.03, y: 0.5, scale: 0.8 },
-    { shape: <Cloud />, x: 0.62, y: 0.22, scale: 0.6 },
+    { shape: <Cloud />, x: 0.64, y: 0.13, scale: 0.6 },
     { shape: <Cloud />, x: 0.96, y: 0.72, isTabletOnly: true },
     { shape: <Birds />, x: 0.8, y: 0.42, isTabletOnly: true },
   ],

@@ -74,7 +74,7 @@ export const parkScenery: SceneryDefinition = {
   emblem: <G transform="translate(6 -18) scale(0.85)">{kite}</G>,
   skyItems: [
     { shape: <Cloud />, x: 0.04, y: 0.32 },
-    { shape: <Birds />, x: 0.94, y: 0.22, isTabletOnly: true },
+    { shape: <Birds />, x: 0.955, y: 0.3, isTabletOnly: true },
     { shape: <Cloud />, x: 0.97, y: 0.6, scale: 1.1 },
     { shape: kite, x: 0.05, y: 0.6, scale: 0.7, isTabletOnly: true },
   ],

@@ -9,7 +9,7 @@ import { PictureDisc } from './PictureDisc';
 
 /** Fractions of the card's width and height. */
 const columnRatios = { discWidth: 0.82, discHeight: 0.6, textWidth: 0.84, textHeight: 0.25 };
-const rowRatios = { discWidth: 0.42, discHeight: 0.8, textWidth: 0.46, textHeight: 0.46 };
+const rowRatios = { discWidth: 0.4, discHeight: 0.8, textWidth: 0.43, textHeight: 0.46 };
 /** The share of the text's height that a capital takes, so that a descender does not shrink it. */
 const CAPITAL_HEIGHT_RATIO = 0.6;
 

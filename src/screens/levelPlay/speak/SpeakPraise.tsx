@@ -24,7 +24,11 @@ export const SpeakPraise = observer(function SpeakPraise({
   const { currentUtterance } = useStores().voice;
   const shorterSide = Math.min(cardSize.width, cardSize.height);
   const fontSize = shorterSide * FONT_SIZE_RATIO;
-  const bannerStyle = { height: 2 * fontSize, bottom: -fontSize, paddingHorizontal: fontSize };
+  const bannerStyle = {
+    height: 2 * fontSize,
+    bottom: -1.4 * fontSize,
+    paddingHorizontal: fontSize,
+  };
   return (
     <>
       <Decoration style={styles.outline} />
