@@ -4,7 +4,6 @@ import { categoryNames } from '../content/strings/categoryNames';
 import type { Level } from '../domain/levels/level';
 import type { LevelCollection } from '../domain/levels/levelCollection';
 import { type CompletedLevel, getCompletedLevels } from '../domain/progress/getCompletedLevels';
-import { needsPractice } from '../domain/progress/needsPractice';
 import { createCustomLevel } from '../domain/wordLists/createCustomLevel';
 import type { CustomList } from '../domain/wordLists/customList';
 
@@ -68,11 +67,8 @@ export class CatalogStore {
 
   /** The few playable levels that need practice, most recently played first. */
   get practiceLevels(): readonly CompletedLevel[] {
-    const { progressByLevelId } = this.progress;
-    const levels = this.collections
-      .flatMap((collection) => collection.playableLevels)
-      .filter((level) => needsPractice(progressByLevelId.get(level.id)));
-    return getCompletedLevels(levels, progressByLevelId, Date.now())
+    const levels = this.collections.flatMap((collection) => collection.practiceLevels);
+    return getCompletedLevels(levels, this.progress.progressByLevelId, Date.now())
       .slice(-MAX_PRACTICE_LEVEL_COUNT)
       .reverse();
   }

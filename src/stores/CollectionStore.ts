@@ -1,6 +1,7 @@
 import { isLevelPlayable } from '../domain/levels/isLevelPlayable';
 import type { Level } from '../domain/levels/level';
 import type { LevelCollection } from '../domain/levels/levelCollection';
+import { needsPractice } from '../domain/progress/needsPractice';
 
 import { makeStoreObservable } from './makeStoreObservable';
 import type { ProgressStore } from './ProgressStore';
@@ -43,6 +44,11 @@ export class CollectionStore {
 
   get firstUnfinishedLevel(): Level | undefined {
     return this.playableLevels.find((level) => !this.progress.progressByLevelId.has(level.id));
+  }
+
+  get practiceLevels(): readonly Level[] {
+    const { progressByLevelId } = this.progress;
+    return this.playableLevels.filter((level) => needsPractice(progressByLevelId.get(level.id)));
   }
 
   isPlayable(level: Level): boolean {
