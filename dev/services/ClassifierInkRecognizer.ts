@@ -22,6 +22,10 @@ const ALPHABETS = [/[a-z]/i, /\d/].map((pattern) =>
   glyphCharacters.filter((character) => pattern.test(character)),
 );
 
+const guideTopsByCharacter = new Map(
+  glyphCharacters.map((character) => [character, getInkBounds(getGuideStrokes(character)).minY]),
+);
+
 interface LineGlyph {
   readonly strokes: Stroke[];
   readonly followsSpace: boolean;
@@ -78,7 +82,7 @@ function readLine(glyphs: readonly LineGlyph[], alphabet: readonly string[]): Re
 function readGlyph({ strokes, followsSpace }: LineGlyph, alphabet: readonly string[]): Reading[] {
   const inkTop = getInkBounds(strokes).minY;
   return classifyGlyph(strokes, alphabet).map(({ character, score }) => {
-    const topOffset = Math.abs(inkTop - getInkBounds(getGuideStrokes(character)).minY);
+    const topOffset = Math.abs(inkTop - (guideTopsByCharacter.get(character) ?? inkTop));
     return {
       text: followsSpace ? ` ${character}` : character,
       score: score - TOP_OFFSET_PENALTY * topOffset,
