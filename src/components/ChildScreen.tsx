@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { DeferredMount } from './DeferredMount';
 import { Ground, type LandmarkArea } from './scenery/Ground';
 import { sceneries, type SceneryName } from './scenery/sceneries';
 import { Sky } from './scenery/Sky';
@@ -44,7 +45,9 @@ export function ChildScreen({
     <View style={styles.screen}>
       <Sky scenery={sceneries[scenery]} horizonY={horizonY} hasItems={hasSkyItems} />
       {!isGroundInFront && ground}
-      <View style={[styles.safeArea, { top, right, bottom, left }]}>{children}</View>
+      <View style={[styles.safeArea, { top, right, bottom, left }]}>
+        <DeferredMount>{children}</DeferredMount>
+      </View>
       {isGroundInFront && ground}
     </View>
   );

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { getGlyphIconText } from '../domain/levels/glyphIcon';
 import type { LevelCollection } from '../domain/levels/levelCollection';
 
 import { getAccentByIndex } from './getAccentByIndex';
@@ -7,8 +8,6 @@ import { GlyphText } from './GlyphText';
 import { LetterTile } from './LetterTile';
 import { Picture } from './Picture';
 import { accents } from './theme';
-
-const GLYPHS_PREFIX = 'glyphs:';
 
 const letterColors = [accents.coral.fill, accents.amber.fill, accents.blue.fill];
 const digitColors = [accents.blue.fill, accents.violet.fill, accents.green.fill];
@@ -30,10 +29,10 @@ export function CollectionIcon({
   if (iconAsset === null) {
     return <LetterTile text={name} accent={getAccentByIndex(order)} size={size} />;
   }
-  if (!iconAsset.startsWith(GLYPHS_PREFIX)) {
+  const text = getGlyphIconText(iconAsset);
+  if (text === null) {
     return <Picture name={iconAsset} size={size} />;
   }
-  const text = iconAsset.slice(GLYPHS_PREFIX.length);
   return (
     <GlyphText
       text={text}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { AboutScreen } from '../screens/about/AboutScreen';
 import { CategoryScreen } from '../screens/category/CategoryScreen';
@@ -20,7 +20,11 @@ import { WordListsScreen } from '../screens/wordLists/WordListsScreen';
 import { WorksheetScreen } from '../screens/worksheet/WorksheetScreen';
 import type { Route } from '../stores/navigation/routes';
 
-export function RouteContent({ route }: { readonly route: Route }): ReactElement {
+export const RouteContent = memo(function RouteContent({
+  route,
+}: {
+  readonly route: Route;
+}): ReactElement {
   switch (route.name) {
     case 'Setup':
       return <SetupScreen />;
@@ -59,4 +63,4 @@ export function RouteContent({ route }: { readonly route: Route }): ReactElement
     case 'Worksheet':
       return <WorksheetScreen collection={route.collection} />;
   }
-}
+});

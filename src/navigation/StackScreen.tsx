@@ -1,7 +1,8 @@
-import { useRoute } from '@react-navigation/native';
+import { useIsFocused, useRoute } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
+import { ScreenVisibilityContext } from '../components/ScreenVisibilityContext';
 import { useStores } from '../stores/useStores';
 
 import { RouteContent } from './RouteContent';
@@ -10,12 +11,15 @@ import { RouteContent } from './RouteContent';
 export function StackScreen(): ReactElement {
   const { navigation } = useStores();
   const { key } = useRoute();
+  const isFocused = useIsFocused();
   // Read once: a closing screen stays mounted briefly after its entry has left the stack.
   const [entry] = useState(() => navigation.entries.find((candidate) => candidate.key === key));
 
   return (
     <ErrorBoundary fallback={null} onError={navigation.showErrorScreen}>
-      {entry && <RouteContent route={entry.route} />}
+      <ScreenVisibilityContext value={isFocused}>
+        {entry && <RouteContent route={entry.route} />}
+      </ScreenVisibilityContext>
     </ErrorBoundary>
   );
 }

@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { type FakeServices } from '../../dev/fakes/createFakeServices';
 import { advanceTime } from '../support/app/advanceTime';
+import { layOutGrid } from '../support/app/layOutGrid';
 import { type DeviceOptions } from '../support/app/createDevice';
 import { passGate } from '../support/app/passGate';
 import { pressButton } from '../support/app/pressButton';
@@ -21,6 +22,7 @@ async function renderPurchase(options?: DeviceOptions): Promise<FakeServices> {
 async function expectEverythingUnlocked(): Promise<void> {
   expect(screen.getAllByRole('button', { name: /^\w+, 0 stars$/ })).toHaveLength(7);
   await pressButton(/^Alphabet/);
+  await layOutGrid();
   expect(screen.getAllByRole('button', { name: /^[Q-Z], 0 stars$/ })).toHaveLength(10);
 }
 

@@ -3,6 +3,7 @@ import { FlatList } from 'react-native';
 
 import { getGridLayout } from '../../src/components/childGrid/getGridLayout';
 import { advanceTime } from '../support/app/advanceTime';
+import { layOutGrid } from '../support/app/layOutGrid';
 import { pressButton } from '../support/app/pressButton';
 import { renderApp } from '../support/app/renderApp';
 
@@ -12,6 +13,7 @@ import { getPointedLabels } from './getPointedLabels';
 async function openAlphabet(completedLevelCount: number): Promise<void> {
   await renderApp({ progress: buildCategoryProgress('alphabet', completedLevelCount) });
   await pressButton(/^Alphabet/);
+  await layOutGrid();
 }
 
 test('locks Q to Z before the purchase', async () => {

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { adultStrings } from '../../content/strings/adultStrings';
+import { DeferredMount } from '../DeferredMount';
 import { colors, spacing } from '../theme';
 
 import { AdultText } from './AdultText';
@@ -58,7 +59,9 @@ export function AdultScreen({
           </AdultText>
         )}
       </View>
-      <View style={styles.body}>{children}</View>
+      <View style={styles.body}>
+        <DeferredMount>{children}</DeferredMount>
+      </View>
       {footer !== undefined && <View style={[columnStyle, styles.footer]}>{footer}</View>}
     </View>
   );

@@ -1,4 +1,4 @@
-import { type ReactElement, useCallback, useEffect, useRef } from 'react';
+import { type ReactElement, useCallback, useContext, useEffect, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { ChildScreen } from '../ChildScreen';
@@ -17,8 +17,6 @@ interface GridScreenProps<Item> {
   readonly itemShape: GridItemShape;
   /** The item to scroll into view whenever the screen becomes visible. */
   readonly focusedItem: Item | undefined;
-  /** False while the screen stays mounted under another. */
-  readonly isVisible: boolean;
   readonly getItemKey: (item: Item) => string;
   readonly renderItem: (item: Item, cell: GridCell) => ReactElement;
   readonly renderMascot: (size: number) => ReactElement;
@@ -31,13 +29,13 @@ export function GridScreen<Item>({
   items,
   itemShape,
   focusedItem,
-  isVisible,
   getItemKey,
   renderItem,
   renderMascot,
 }: GridScreenProps<Item>): ReactElement {
   const layout = getGridLayout(itemShape, items.length, useSafeAreaSize());
   const { columnCount, columnWidth, rowHeight, groundHeight } = layout;
+  const isVisible = useContext(ScreenVisibilityContext);
   const listRef = useRef<FlatList<Item>>(null);
   const focusedIndex = items.findIndex((item) => item === focusedItem);
 
@@ -51,7 +49,7 @@ export function GridScreen<Item>({
   useEffect(scrollToFocusedItem, [scrollToFocusedItem]);
 
   return (
-    <ScreenVisibilityContext value={isVisible}>
+    <>
       <ChildScreen scenery={scenery} groundHeight={groundHeight} isGroundInFront>
         <View style={{ height: layout.headerHeight }}>{header}</View>
         <FlatList
@@ -71,7 +69,10 @@ export function GridScreen<Item>({
               {renderItem(item, { ...layout.itemSize, index })}
             </View>
           )}
-          windowSize={3}
+          initialNumToRender={layout.visibleRowCount}
+          maxToRenderPerBatch={2}
+          updateCellsBatchingPeriod={16}
+          windowSize={5}
           showsVerticalScrollIndicator={false}
           onContentSizeChange={scrollToFocusedItem}
           style={{ marginBottom: groundHeight }}
@@ -79,7 +80,7 @@ export function GridScreen<Item>({
         />
       </ChildScreen>
       <GridMascot groundHeight={groundHeight} renderMascot={renderMascot} />
-    </ScreenVisibilityContext>
+    </>
   );
 }
 

@@ -39,6 +39,7 @@ interface GridLayout {
   readonly columnCount: number;
   readonly columnWidth: number;
   readonly rowHeight: number;
+  readonly visibleRowCount: number;
   readonly itemSize: { readonly width: number; readonly height: number };
   readonly groundHeight: number;
   /** How far the landmarks rise above the horizon. */
@@ -75,6 +76,7 @@ export function getGridLayout(
     columnCount,
     columnWidth,
     rowHeight,
+    visibleRowCount: Math.max(1, Math.ceil(skyHeight / rowHeight)),
     itemSize: {
       width: shape === 'bubble' ? itemHeight : columnWidth - columnGap,
       height: itemHeight,

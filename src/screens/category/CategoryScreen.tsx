@@ -1,11 +1,12 @@
 import { Observer, observer } from 'mobx-react-lite';
-import type { ReactElement } from 'react';
+import { type ReactElement, useContext } from 'react';
 
 import type { GridItemShape } from '../../components/childGrid/getGridLayout';
 import { GridHeader } from '../../components/childGrid/GridHeader';
 import { GridScreen } from '../../components/childGrid/GridScreen';
 import { getCollectionTheme } from '../../components/getCollectionTheme';
 import { Mascot } from '../../components/mascot/Mascot';
+import { ScreenVisibilityContext } from '../../components/ScreenVisibilityContext';
 import type { LevelCollection } from '../../domain/levels/levelCollection';
 import type { CollectionStore } from '../../stores/CollectionStore';
 import { useStores } from '../../stores/useStores';
@@ -25,7 +26,7 @@ export const CategoryScreen = observer(function CategoryScreen({
   const { navigation, voice } = useStores();
   const { content, firstUnfinishedLevel, playableLevels, starCount } = collection;
   const suggestedLevel = firstUnfinishedLevel ?? playableLevels[0];
-  const isVisible = navigation.currentRoute?.name === 'Category';
+  const isVisible = useContext(ScreenVisibilityContext);
 
   return (
     <GridScreen
@@ -41,7 +42,6 @@ export const CategoryScreen = observer(function CategoryScreen({
       itemShape={getItemShape(content)}
       items={content.levels}
       focusedItem={suggestedLevel}
-      isVisible={isVisible}
       getItemKey={(level) => level.id}
       renderItem={(level, cell) => (
         <LevelBubble

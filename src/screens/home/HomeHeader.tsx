@@ -1,5 +1,5 @@
 import { Observer, observer } from 'mobx-react-lite';
-import type { ReactElement } from 'react';
+import { type ReactElement, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Mascot } from '../../components/mascot/Mascot';
@@ -31,6 +31,7 @@ export const HomeHeader = observer(function HomeHeader({
   readonly height: number;
 }): ReactElement {
   const { idlePrompt, navigation, playFlow, voice } = useStores();
+  const isVisible = useContext(ScreenVisibilityContext);
   const { width } = useSafeAreaSize();
   const { buttonHeight, maxButtonWidth, maxBottomMargin } = useDeviceSizes(phoneSizes, tabletSizes);
 
@@ -39,24 +40,20 @@ export const HomeHeader = observer(function HomeHeader({
   const rowWidth = isButtonBelowCorner ? width : width - CORNER_SIZE;
   const mascotSize = Math.min(rowWidth * MASCOT_WIDTH_RATIO, height - bottomMargin);
 
-  // Home stays mounted under every other screen.
-  const isVisible = navigation.currentRoute?.name === 'Home';
-
   return (
     <View style={styles.header}>
-      <ScreenVisibilityContext value={isVisible}>
-        <View style={[styles.row, { width: rowWidth, height, paddingBottom: bottomMargin }]}>
-          <Observer>
-            {() => <Mascot isSpeaking={isVisible && voice.isSpeaking} size={mascotSize} />}
-          </Observer>
-          <PlayButton
-            width={Math.min(maxButtonWidth, rowWidth - mascotSize - spacing.lg)}
-            height={buttonHeight}
-            isPointedAt={isVisible && idlePrompt.isHandVisible}
-            onPress={playFlow.playSuggestedLevel}
-          />
-        </View>
-      </ScreenVisibilityContext>
+      <View style={[styles.row, { width: rowWidth, height, paddingBottom: bottomMargin }]}>
+        <Observer>
+          {() => <Mascot isSpeaking={isVisible && voice.isSpeaking} size={mascotSize} />}
+        </Observer>
+        <PlayButton
+          width={Math.min(maxButtonWidth, rowWidth - mascotSize - spacing.lg)}
+          height={buttonHeight}
+          isPointedAt={isVisible && idlePrompt.isHandVisible}
+          onPress={playFlow.playSuggestedLevel}
+        />
+      </View>
+
       <GrownUpsButton onPress={() => navigation.openGatedScreen('ParentsCorner')} />
     </View>
   );

@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite';
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 
 import { ChildScreen } from '../../components/ChildScreen';
 import { getCollectionTheme } from '../../components/getCollectionTheme';
@@ -19,10 +19,12 @@ import { WriteStage } from './write/WriteStage';
 export const LevelPlayScreen = observer(function LevelPlayScreen({
   levelPlay,
 }: LevelPlayProps): ReactElement {
-  const { level, stage, isWaitingForModel } = levelPlay;
+  // The previous stage stays visible while React renders the next one in the background.
+  const stage = useDeferredValue(levelPlay.stage);
+  const isWaitingForModel = useDeferredValue(levelPlay.isWaitingForModel);
   const { isLeftHanded } = useStores().settings.values;
   const layout = usePlayLayout(stage);
-  const { scenery } = getCollectionTheme(level.categoryId);
+  const { scenery } = getCollectionTheme(levelPlay.level.categoryId);
   const hasCanvas = stage === 'write' && !isWaitingForModel;
   const Controls = stage === 'listen' ? ListenControls : SpeakControls;
   return (

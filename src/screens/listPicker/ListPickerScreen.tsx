@@ -1,10 +1,11 @@
 import { Observer, observer } from 'mobx-react-lite';
-import type { ReactElement } from 'react';
+import { type ReactElement, useContext } from 'react';
 
 import { GridHeader } from '../../components/childGrid/GridHeader';
 import { GridScreen } from '../../components/childGrid/GridScreen';
 import { customListTheme } from '../../components/getCollectionTheme';
 import { Mascot } from '../../components/mascot/Mascot';
+import { ScreenVisibilityContext } from '../../components/ScreenVisibilityContext';
 import { childStrings } from '../../content/strings/childStrings';
 import { useStores } from '../../stores/useStores';
 
@@ -16,7 +17,7 @@ export const ListPickerScreen = observer(function ListPickerScreen(): ReactEleme
 
   const firstUnfinishedList = lists.find((list) => !list.isComplete);
   const suggestedList = firstUnfinishedList ?? lists[0];
-  const isVisible = navigation.currentRoute?.name === 'ListPicker';
+  const isVisible = useContext(ScreenVisibilityContext);
 
   return (
     <GridScreen
@@ -32,7 +33,6 @@ export const ListPickerScreen = observer(function ListPickerScreen(): ReactEleme
       itemShape="wideCard"
       items={lists}
       focusedItem={suggestedList}
-      isVisible={isVisible}
       getItemKey={(list) => list.content.id}
       renderItem={(list, cell) => (
         <ListTile

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import type { FakeServices } from '../../../dev/fakes/createFakeServices';
 import { childStrings } from '../../../src/content/strings/childStrings';
 import { levelPlayStrings } from '../../../src/content/strings/levelPlayStrings';
+import { layOutGrid } from '../app/layOutGrid';
 import { pressButton } from '../app/pressButton';
 
 import { drawInk, traceRemainingGlyphs } from './drawInk';
@@ -11,7 +12,10 @@ import { createScribble, type Ink } from './sampleInk';
 
 /** Goes from Home to the Listen stage of a built-in level, or of a word of the only list. */
 export async function openLevel(word: string): Promise<void> {
-  for (const name of getLevelButtonNames(word)) await pressButton(name);
+  const [tileName, bubbleName] = getLevelButtonNames(word);
+  await pressButton(tileName);
+  await layOutGrid();
+  await pressButton(bubbleName);
 }
 
 /** Goes from Listen to Write, and says `word` if the level has a Speak stage. */
