@@ -28,5 +28,5 @@ export function GridMascot({ groundHeight, renderMascot }: GridMascotProps): Rea
 
 const styles = StyleSheet.create({
   // Centers the mascot between the left and the middle landmark.
-  mascot: { position: 'absolute', width: '58%', alignItems: 'center' },
+  mascot: { position: 'absolute', width: '62%', alignItems: 'center' },
 });

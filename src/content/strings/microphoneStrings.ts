@@ -42,13 +42,14 @@ export const microphoneStrings = {
     ],
     requestPermission: 'Continue',
     downloadSpeechPack: 'Download speech pack',
+    restartDownload: 'Restart download',
     downloadPending: 'The download can take a few minutes.',
     checkAgain: 'Check again',
     notNow: 'Not now',
     continueWithoutSpeaking: 'Continue without speaking',
     requestFailed: {
       title: 'Your device did not respond',
-      message: 'Try again, or set this up later in Parents Corner.',
+      message: 'You can also set this up later in Parents Corner.',
     },
   },
 } as const;

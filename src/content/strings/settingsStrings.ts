@@ -25,7 +25,7 @@ export const settingsStrings = {
   writingAidsTitle: 'Guide and layout',
   writeFromMemory: {
     label: 'Write from memory',
-    caption: 'A level with 3 stars starts with no guide. It comes back after a miss.',
+    caption: 'Hides the guide on 3-star levels until your child needs help.',
   },
   leftHanded: {
     label: 'Left-handed layout',
@@ -41,7 +41,7 @@ export const settingsStrings = {
   microphoneTitle: 'Microphone',
   speaking: {
     label: 'Speaking practice',
-    caption: 'Turn it off for a speech delay or a quiet room. Stars are not affected.',
+    caption: 'Turn off if your child isn’t ready to talk or needs to be quiet. No stars are lost.',
   },
   reset: {
     title: 'Start over',

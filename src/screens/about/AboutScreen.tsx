@@ -28,8 +28,15 @@ const privacyTopics = [
 
 export const AboutScreen = observer(function AboutScreen(): ReactElement {
   const { externalLinks, navigation } = useStores();
+  const hasLinkFailed = externalLinks.failedLinkName === 'privacyPolicy';
   return (
-    <AdultScreen title={aboutStrings.title} onBack={navigation.goBack}>
+    <AdultScreen
+      title={aboutStrings.title}
+      onBack={navigation.goBack}
+      footer={
+        hasLinkFailed ? <NoticeBanner tone="error" {...aboutStrings.policyFailed} /> : undefined
+      }
+    >
       <AdultScrollView>
         <MascotBanner title={aboutStrings.headline} message={aboutStrings.summary} />
         <Section title={aboutStrings.privacyTitle}>
@@ -40,9 +47,6 @@ export const AboutScreen = observer(function AboutScreen(): ReactElement {
               {...aboutStrings.privacyTopics[name]}
             />
           ))}
-          {externalLinks.failedLinkName === 'privacyPolicy' && (
-            <NoticeBanner tone="error" {...aboutStrings.policyFailed} />
-          )}
           <AdultButton
             variant="secondary"
             icon={ArrowSquareOutIcon}

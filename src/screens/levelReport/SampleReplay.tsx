@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/adult/IconButton';
 import { TitledText } from '../../components/adult/TitledText';
 import { WritingPaper } from '../../components/adult/WritingPaper';
-import { accents, colors } from '../../components/theme';
+import { accents, colors, spacing } from '../../components/theme';
 import { reportStrings } from '../../content/strings/reportStrings';
 import { expandInk } from '../../domain/ink/expandInk';
 import type { WritingSample } from '../../domain/progress/writingSample';
@@ -57,6 +57,6 @@ export function SampleReplay({
 }
 
 const styles = StyleSheet.create({
-  caption: { flexDirection: 'row', alignItems: 'center' },
-  texts: { flex: 1 },
+  caption: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  texts: { flexShrink: 1 },
 });

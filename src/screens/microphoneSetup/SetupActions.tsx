@@ -44,7 +44,7 @@ export const SetupActions = observer(function SetupActions(): ReactElement | nul
           )}
           <AdultButton
             variant={wasDownloadRequested ? 'secondary' : 'primary'}
-            label={strings.downloadSpeechPack}
+            label={wasDownloadRequested ? strings.restartDownload : strings.downloadSpeechPack}
             onPress={downloadSpeechPack}
           />
           {notNowButton}

@@ -6,6 +6,7 @@ import { AdultButton } from '../../components/adult/AdultButton';
 import { AdultCard } from '../../components/adult/AdultCard';
 import { AdultScreen } from '../../components/adult/AdultScreen';
 import { columnStyle } from '../../components/adult/columnStyle';
+import { PurchaseResultNotice } from '../../components/adult/PurchaseResultNotice';
 import { virtualizationProps } from '../../components/adult/virtualizationProps';
 import { spacing } from '../../components/theme';
 import { parentsCornerStrings } from '../../content/strings/parentsCornerStrings';
@@ -21,10 +22,18 @@ const INITIAL_ROW_COUNT = 8;
 
 /** One virtualized list. Its items are the rows of the progress card, which its footer closes. */
 export const ParentsCornerScreen = observer(function ParentsCornerScreen(): ReactElement {
-  const { catalog, navigation } = useStores();
+  const { catalog, navigation, restore } = useStores();
   const [isExpanded, setIsExpanded] = useState(false);
+  const restoreNotice =
+    restore.status === 'idle' || restore.status === 'restoring' ? undefined : (
+      <PurchaseResultNotice result={restore.status} />
+    );
   return (
-    <AdultScreen title={parentsCornerStrings.title} onBack={navigation.goBack}>
+    <AdultScreen
+      title={parentsCornerStrings.title}
+      onBack={navigation.goBack}
+      footer={restoreNotice}
+    >
       <FlatList
         {...virtualizationProps}
         initialNumToRender={INITIAL_ROW_COUNT}

@@ -7,7 +7,6 @@ import { StyleSheet } from 'react-native';
 import { AdultCard } from '../../components/adult/AdultCard';
 import { BuyCard } from '../../components/adult/BuyCard';
 import { ListRow } from '../../components/adult/ListRow';
-import { PurchaseResultNotice } from '../../components/adult/PurchaseResultNotice';
 import { spacing } from '../../components/theme';
 import { aboutStrings } from '../../content/strings/aboutStrings';
 import { purchaseStrings } from '../../content/strings/purchaseStrings';
@@ -15,8 +14,7 @@ import { useStores } from '../../stores/useStores';
 
 export const ParentsMenu = observer(function ParentsMenu(): ReactElement {
   const { entitlement, navigation, restore } = useStores();
-  const { status: restoreStatus } = restore;
-  const isRestoring = restoreStatus === 'restoring';
+  const isRestoring = restore.status === 'restoring';
   return (
     <>
       {!entitlement.isOwned && <BuyCard onPress={() => navigation.openGatedScreen('Purchase')} />}
@@ -28,9 +26,6 @@ export const ParentsMenu = observer(function ParentsMenu(): ReactElement {
           isBusy={isRestoring}
           onPress={restore.restorePurchase}
         />
-        {restoreStatus !== 'idle' && !isRestoring && (
-          <PurchaseResultNotice result={restoreStatus} />
-        )}
         <ListRow
           icon={ShieldCheckIcon}
           label={aboutStrings.title}

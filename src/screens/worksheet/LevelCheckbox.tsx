@@ -8,6 +8,8 @@ import { pressStyles } from '../../components/adult/pressStyles';
 import { LevelPicture } from '../../components/LevelPicture';
 import { colors, radii, spacing } from '../../components/theme';
 import type { Level } from '../../domain/levels/level';
+import { applyLetterCase } from '../../domain/writing/getWritingTarget';
+import { useStores } from '../../stores/useStores';
 
 import type { LevelSelection } from './LevelSelection';
 
@@ -23,6 +25,7 @@ export const LevelCheckbox = observer(function LevelCheckbox({
   level,
   selection,
 }: LevelCheckboxProps): ReactElement {
+  const { letterCase } = useStores().settings.values;
   const isChecked = selection.isSelected(level);
   return (
     <Pressable
@@ -38,7 +41,7 @@ export const LevelCheckbox = observer(function LevelCheckbox({
     >
       <MemoizedLevelPicture level={level} size={40} />
       <AdultText variant="label" isCentered>
-        {level.word}
+        {applyLetterCase(level.word, letterCase)}
       </AdultText>
       <View style={[styles.box, isChecked && styles.checkedBox]}>
         {isChecked && <CheckIcon size={12} weight="bold" color={colors.onAccent} />}

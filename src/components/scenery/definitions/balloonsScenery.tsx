@@ -69,13 +69,6 @@ export const balloonsScenery: SceneryDefinition = {
       scale: 0.45,
       isTabletOnly: true,
     },
-    {
-      shape: drawHotAirBalloon(palette.violet),
-      x: 0.032,
-      y: 0.68,
-      scale: 0.45,
-      isTabletOnly: true,
-    },
   ],
   groundItems: [
     { shape: <Tree color={palette.lightGreen} />, x: 0.33, y: 26, scale: 0.55 },
