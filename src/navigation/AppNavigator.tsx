@@ -8,7 +8,7 @@ import {
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
 import { observer } from 'mobx-react-lite';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useDeferredValue, useEffect, useState } from 'react';
 import { BackHandler } from 'react-native';
 
 import { type Audience, routeAudiences } from '../stores/navigation/routes';
@@ -37,8 +37,10 @@ export const AppNavigator = observer(function AppNavigator({
   const containerRef = useNavigationContainerRef<StackParamList>();
   const [initialState] = useState(() => toNavigatorState(navigation.entries));
 
+  // Deferred, so that an action and the screen change that it causes run in separate tasks.
+  const entries = useDeferredValue(navigation.entries);
+
   // An effect, not a MobX reaction: a reset made during a commit, as after a render error, is lost.
-  const { entries } = navigation;
   useEffect(() => {
     containerRef.reset(toNavigatorState(entries));
   }, [containerRef, entries]);
