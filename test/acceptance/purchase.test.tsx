@@ -2,8 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 
 import { type FakeServices } from '../../dev/fakes/createFakeServices';
 import { advanceTime } from '../support/app/advanceTime';
-import { layOutGrid } from '../support/app/layOutGrid';
 import { type DeviceOptions } from '../support/app/createDevice';
+import { layOutGrid } from '../support/app/layOutGrid';
 import { passGate } from '../support/app/passGate';
 import { pressButton } from '../support/app/pressButton';
 import { renderApp, restartApp } from '../support/app/renderApp';
