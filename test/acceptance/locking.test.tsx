@@ -3,9 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { advanceTime } from '../support/app/advanceTime';
 import { pressButton } from '../support/app/pressButton';
 import { renderApp } from '../support/app/renderApp';
+import { GATE_QUESTION_PATTERN } from '../support/app/solveGateQuestion';
 import { openLevel, playLevel } from '../support/levelPlay/playLevel';
-
-const GATE_QUESTION_PATTERN = /\w+ times \w+/;
 
 test('plays P without the purchase', async () => {
   const { speechSynthesizer } = await renderApp();

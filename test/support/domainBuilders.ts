@@ -1,5 +1,7 @@
 import { builtInLevels } from '../../src/content/levels';
 
+import { createScribble } from './levelPlay/sampleInk';
+
 export function findLevel(word) {
   return builtInLevels.find((level) => level.word === word);
 }
@@ -20,13 +22,9 @@ export function buildListDraft(name, words) {
   return { id: null, name, words: words.map((text) => ({ id: null, text, spokenAs: null })) };
 }
 
-/** A dense zigzag over the whole guide. */
+/** `createScribble` with timestamps, as the stores receive it. */
 export function buildScribbleStrokes() {
-  return [
-    Array.from({ length: 40 }, (_, index) => ({
-      x: (index % 2) * 80,
-      y: index * 3,
-      t: index * 40,
-    })),
-  ];
+  return createScribble().map((stroke) =>
+    stroke.map((point, index) => ({ ...point, t: index * 40 })),
+  );
 }
